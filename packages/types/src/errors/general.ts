@@ -1,0 +1,27 @@
+export const generalErrors = {
+  INVALID_INPUT: [400, 'The input is not valid.'],
+  REQUIRED: [400, 'This is required.'],
+  TOO_SHORT: [400, 'This is too short.'],
+  TOO_LONG: [400, 'This is too long.'],
+  BAD_CHARACTERS: [400, 'This holds characters that cannot be stored.'],
+  BAD_PHONE: [400, 'This is not a phone number, or it is a premium line.'],
+  BAD_LINK: [400, 'This is not an http or https link.'],
+  BAD_CURSOR: [400, 'The cursor did not come from this list.'],
+  UNAUTHENTICATED: [401, 'Sign in first.'],
+  FORBIDDEN: [403, 'This account may not do that.'],
+  SUSPENDED: [403, 'This account is suspended.'],
+  SECOND_FACTOR_REQUIRED: [403, 'Staff must enter their second factor.'],
+  RESTING: [403, 'This account rests until the Sabbath or festival ends.'],
+  NOT_FOUND: [404, 'There is no such item.'],
+  CONFLICT: [409, 'This clashes with an existing item.'],
+  TOO_LARGE: [413, 'The request is too large.'],
+  RATE_LIMITED: [429, 'Too many requests. Wait, then try again.'],
+  INTERNAL: [500, 'The server failed.'],
+  UNAVAILABLE: [503, 'The server is unavailable for now.'],
+
+  // Raised by clients, when no answer came from the server.
+  OFFLINE: [503, 'The server cannot be reached.'],
+  TIMEOUT: [504, 'The server took too long.'],
+  FILTERED: [502, 'A network filter blocked the request.'],
+  CANCELLED: [400, 'The request was cancelled.'],
+} as const;
