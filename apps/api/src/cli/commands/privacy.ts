@@ -1,0 +1,3 @@
+import type { CommandGroup } from '../terminal';
+
+export const privacyCommands: CommandGroup = () => undefined;

@@ -1,0 +1,67 @@
+import type { Guarded, Rate } from '@kosher/types/contract';
+import { CodedError } from '@kosher/types/errors';
+import type { OwnAccount } from '@kosher/types/users';
+import { and, eq, isNull } from 'drizzle-orm';
+import type { Context } from '../context';
+import { sessions } from '../db/schema/sessions';
+import { observanceColumns, users } from '../db/schema/users';
+import { readAccessToken } from '../lib/tokens';
+import { observanceOf, restingUntil, type Observance } from '../policies/sabbath';
+
+/** Who is calling. A socket keeps the one from its handshake, so call `refreshSockets` after changing any of it. */
+export interface Actor {
+  userId: string;
+  sessionId: string;
+  role: OwnAccount['role'];
+  type: OwnAccount['type'];
+  observance: Observance | null;
+  suspendedUntil: Date | null;
+  staffVerifiedUntil: Date | null;
+  createdAt: Date;
+}
+
+const MEMBER_RATE: Rate = { points: 600, seconds: 60 };
+// A filter puts thousands of households behind one address.
+const ADDRESS_RATE: Rate = { points: 6_000, seconds: 60 };
+
+/** Reads the session on every call, so that ending it takes effect at once. */
+export async function identify(ctx: Context, accessToken: unknown): Promise<Actor> {
+  const sessionId = typeof accessToken === 'string' && (await readAccessToken(ctx, accessToken));
+  if (!sessionId) throw new CodedError('UNAUTHENTICATED');
+  const [row] = await ctx.db
+    .select({
+      userId: users.id,
+      role: users.role,
+      type: users.type,
+      suspendedUntil: users.suspendedUntil,
+      staffVerifiedUntil: sessions.staffVerifiedUntil,
+      createdAt: users.createdAt,
+      rest: observanceColumns,
+    })
+    .from(sessions)
+    .innerJoin(users, eq(users.id, sessions.userId))
+    .where(and(eq(sessions.id, sessionId), isNull(users.deletedAt)));
+  if (!row) throw new CodedError('UNAUTHENTICATED');
+  const { rest, ...account } = row;
+  return { ...account, sessionId, observance: observanceOf(rest) };
+}
+
+export const admitAnyone = (ctx: Context, name: string, rule: Guarded, address: string) =>
+  ctx.limiter.spend({ name, ...(rule.rate ?? ADDRESS_RATE) }, address);
+
+/** The checks that every signed-in route and event passes. */
+export async function admit(ctx: Context, name: string, rule: Guarded, actor: Actor): Promise<void> {
+  await ctx.limiter.spend({ name, ...(rule.rate ?? MEMBER_RATE) }, actor.userId);
+  const now = ctx.clock.now();
+
+  const restEnds = rule.duringRest ? null : restingUntil(actor.observance, now);
+  if (restEnds) throw new CodedError('RESTING', { until: restEnds.toISOString() });
+
+  if (!rule.whileSuspended && actor.suspendedUntil && actor.suspendedUntil > now) {
+    throw new CodedError('SUSPENDED', { until: actor.suspendedUntil.toISOString() });
+  }
+
+  if (rule.access !== 'staff') return;
+  if (actor.role !== 'moderator') throw new CodedError('FORBIDDEN');
+  if (!actor.staffVerifiedUntil || actor.staffVerifiedUntil <= now) throw new CodedError('SECOND_FACTOR_REQUIRED');
+}

@@ -1,0 +1,10 @@
+import { Topic } from '../lib/events';
+
+/** Two people are no longer friends, or one has blocked the other. */
+export const pairParted = new Topic<{ userId: string; otherId: string; blocked: boolean }>();
+
+/** Published before the sessions' rows are deleted. */
+export const sessionsEnding = new Topic<{ userId: string; sessionIds: string[] }>();
+
+/** `deletedAt` has just been set. Whatever the account has running must stop. */
+export const accountClosed = new Topic<{ userId: string }>();

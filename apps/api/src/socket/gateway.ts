@@ -1,0 +1,104 @@
+import { connectionReady } from '@kosher/types/auth';
+import { CodedError, parseInput, type Acknowledgement } from '@kosher/types/errors';
+import type { Socket } from 'socket.io';
+import type { Context } from '../context';
+import { emergencyRoom, sessionRoom, userRoom, type SocketServer } from '../lib/broadcaster';
+import { toRefusal } from '../lib/failures';
+import { restingUntil } from '../policies/sabbath';
+import { admit, identify, type Actor } from '../services/gate.service';
+import type { EventHandler, SocketCall, SocketDuties } from './handler';
+
+const HANDSHAKES = { name: 'socket handshakes', points: 240, seconds: 60 };
+
+/** Signs sockets in, puts them in their rooms, and passes each event through the gate to its handler. */
+export class Gateway {
+  private readonly handlers: Map<string, EventHandler>;
+  private readonly observers = new Map<Socket, { actor: Actor; resting: boolean }>();
+  private readonly running = new Set<Promise<unknown>>();
+
+  constructor(
+    private readonly ctx: Context,
+    io: SocketServer,
+    private readonly duties: SocketDuties[],
+  ) {
+    this.handlers = new Map(
+      duties.flatMap(({ events = [] }) => events).map((handler) => [handler.event.name, handler]),
+    );
+    io.use((socket, next) => {
+      this.signIn(socket).then(next, (error: unknown) => {
+        const refusal = toRefusal(ctx.logger, 'handshake', error);
+        next(Object.assign(new Error(refusal.code), { data: refusal.toBody() }));
+      });
+    });
+    io.on('connection', (socket) => this.welcome(socket, socket.data as Actor));
+  }
+
+  /** Drops each socket whose account has begun or ended its rest, so that it returns in the right rooms. */
+  turnAtWindowEdges(): void {
+    const now = this.ctx.clock.now();
+    for (const [socket, { actor, resting }] of this.observers) {
+      if (resting !== (restingUntil(actor.observance, now) !== null)) socket.disconnect(true);
+    }
+  }
+
+  /** Resolves once the handlers that are running have finished. */
+  async drain(): Promise<void> {
+    while (this.running.size > 0) await Promise.all(this.running);
+  }
+
+  private async signIn(socket: Socket): Promise<undefined> {
+    const actor = await identify(this.ctx, socket.handshake.auth.token);
+    await this.ctx.limiter.spend(HANDSHAKES, actor.userId);
+    socket.data = actor;
+  }
+
+  private welcome(socket: Socket, actor: Actor) {
+    const call: SocketCall = { ctx: this.ctx, actor, connection: socket };
+    const now = this.ctx.clock.now();
+    const resting = restingUntil(actor.observance, now) !== null;
+    if (actor.observance) this.observers.set(socket, { actor, resting });
+
+    void socket.join([
+      emergencyRoom(actor.userId),
+      ...(resting ? [] : [userRoom(actor.userId), sessionRoom(actor.sessionId)]),
+    ]);
+    socket.onAny((name: string, input: unknown, acknowledge: unknown) => {
+      if (typeof acknowledge !== 'function') return;
+      this.track(this.answer(call, name, input).then(acknowledge as (answer: Acknowledgement) => void));
+    });
+    socket.on('disconnecting', () => {
+      this.observers.delete(socket);
+      if (!resting) this.runHooks('onDisconnect', call);
+    });
+    this.ctx.broadcaster.emit(socket.id, connectionReady, { now, resting });
+    if (!resting) this.runHooks('onConnect', call);
+  }
+
+  private async answer(call: SocketCall, name: string, input: unknown): Promise<Acknowledgement> {
+    try {
+      const handler = this.handlers.get(name);
+      if (!handler) throw new CodedError('NOT_FOUND', undefined, 'There is no such event.');
+      await admit(this.ctx, name, handler.event, call.actor);
+      return { reply: handler.event.reply.parse(await handler.run(call, parseInput(handler.event.input, input))) };
+    } catch (error) {
+      return { error: toRefusal(this.ctx.logger, name, error).toBody() };
+    }
+  }
+
+  private runHooks(hook: 'onConnect' | 'onDisconnect', call: SocketCall) {
+    for (const duty of this.duties) {
+      if (!duty[hook]) continue;
+      const outcome = new Promise((resolve) => resolve(duty[hook]?.(call))).catch((error: unknown) => {
+        toRefusal(this.ctx.logger, hook, error);
+        // A socket that missed its catch-up must try again.
+        (call.connection as Socket).disconnect(true);
+      });
+      this.track(outcome);
+    }
+  }
+
+  private track(work: Promise<unknown>) {
+    this.running.add(work);
+    void work.finally(() => this.running.delete(work));
+  }
+}
