@@ -103,7 +103,10 @@ export class SocketRealtime implements Realtime {
     if (!this.wanted) return Promise.resolve();
     const { socket } = this;
     return new Promise((resolve, reject) => {
+      let settled = false;
       const settle = (error?: Error & { data?: unknown }) => {
+        if (settled) return;
+        settled = true;
         clearTimeout(deadline);
         socket.off('connect', settle).off('connect_error', settle).io.off('close', abandon);
         if (!error) return resolve();
@@ -111,7 +114,8 @@ export class SocketRealtime implements Realtime {
         const refusal = errorBody.safeParse(error.data);
         reject(refusal.success ? CodedError.fromBody(refusal.data) : error);
       };
-      const abandon = () => settle(new CodedError('OFFLINE'));
+      // Deferred, because socket.io closes the transport just before it reports a refusal.
+      const abandon = () => void Promise.resolve(new CodedError('OFFLINE')).then(settle);
       const deadline = setTimeout(abandon, REQUEST_TIMEOUT_MS);
       socket.auth = { token };
       socket.on('connect', settle).on('connect_error', settle).io.on('close', abandon);

@@ -1,7 +1,7 @@
 import { setTimeout as sleep } from 'node:timers/promises';
 
 /** Polls until `check` gives something truthy, and returns that. */
-export async function until<Value>(check: () => Value | Promise<Value>, timeoutMs = 60_000) {
+export async function until<Value>(check: () => Value | Promise<Value>, timeoutMs = 30_000) {
   const deadline = performance.now() + timeoutMs;
   for (;;) {
     const value = await check();
