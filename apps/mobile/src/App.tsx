@@ -1,0 +1,4 @@
+import { ContributionsContext } from './contributions';
+import { areas } from './navigation/areas';
+
+export const App = () => <ContributionsContext value={areas} />;

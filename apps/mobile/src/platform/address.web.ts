@@ -1,0 +1,5 @@
+export const defaultServerUrl = location.origin;
+export const canChooseServer = false;
+
+export const openingLink = () => location.href;
+export const forgetOpeningLink = () => history.replaceState(null, '', '/');
