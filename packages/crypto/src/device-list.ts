@@ -45,6 +45,8 @@ export const listHistory = z.object({
 export type ListHistory = z.infer<typeof listHistory>;
 
 export class ForgedList extends Error {}
+/** Innocent when two devices publish at once. */
+export class ListOutOfTurn extends ForgedList {}
 
 const signedPart = (userId: string, body: string) => statement('device list', userId, body);
 
@@ -90,7 +92,7 @@ export function followList(userId: string, before: ListHistory | null, signed: S
   const list = readBody(signed.body);
   const message = signedPart(userId, signed.body);
   if (list.version !== (before?.list.version ?? 0) + 1 || list.previous !== (before?.digest ?? null)) {
-    throw new ForgedList('The list does not follow the last one.');
+    throw new ListOutOfTurn('The list does not follow the last one.');
   }
   if (!signatureHolds(list.accountKey, message, signed.signature)) throw new ForgedList('The signature is wrong.');
   checkDevices(list, before);

@@ -1,0 +1,28 @@
+import { CodedError } from '@kosher/types/errors';
+import type { ListChange } from '@kosher/types/keys';
+import { and, eq } from 'drizzle-orm';
+import type { Context } from '../context';
+import { devices, parcels } from '../db/schema/keys';
+import { announceKeyChange, requireDevice } from './devices.service';
+import type { Actor } from './gate.service';
+
+type Parcel = ListChange['parcels'][number];
+
+export async function storeParcel(ctx: Context, userId: string, fromDeviceId: string, parcel: Parcel) {
+  const owned = await ctx.db.$count(devices, and(eq(devices.id, parcel.deviceId), eq(devices.userId, userId)));
+  if (!owned) throw new CodedError('NOT_FOUND');
+  const row = { ...parcel, fromDeviceId };
+  await ctx.db
+    .insert(parcels)
+    .values(row)
+    .onConflictDoUpdate({ target: [parcels.deviceId, parcels.kind], set: row });
+}
+
+export async function sendParcel(ctx: Context, actor: Actor, parcel: Parcel) {
+  await storeParcel(ctx, actor.userId, (await requireDevice(ctx, actor)).id, parcel);
+  announceKeyChange(ctx, actor.userId);
+}
+
+export async function dropArchive(ctx: Context, deviceId: string) {
+  await ctx.db.delete(parcels).where(and(eq(parcels.deviceId, deviceId), eq(parcels.kind, 'history')));
+}
