@@ -23,7 +23,7 @@ export const mediaLink = mediaItem.extend({
   url: z.string(),
   /** For pictures that are not encrypted: at most 480 px. */
   thumbnailUrl: z.string().nullable(),
-  /** In hex, for files that are not encrypted: the SHA-256 of the SHA-256 hashes of each 256 KiB. */
+  /** In base64, for files that are not encrypted: the SHA-256 of the SHA-256 hashes of each 256 KiB. */
   digest: z.string().nullable(),
   expiresAt: timestamp,
 });
@@ -32,7 +32,7 @@ export type MediaLink = z.infer<typeof mediaLink>;
 /** The form fields of `POST /media`, and the Upload-Metadata of tus. */
 export const uploadFields = z.object({
   /** A client that chooses the key can resume after a restart with no other record. */
-  key: id.optional(),
+  key: id.lowercase().optional(),
   scope: z.enum(MEDIA_SCOPES).default('public'),
   /** Required for `chat`. Otherwise the bytes decide. */
   kind: z.enum(STORED_KINDS).optional(),
@@ -40,7 +40,7 @@ export const uploadFields = z.object({
 });
 export type UploadFields = z.output<typeof uploadFields>;
 
-const byKey = z.object({ key: id });
+const byKey = z.object({ key: id.lowercase() });
 const UPLOAD_RATE = { points: 600, seconds: 3600 };
 const PART_RATE = { points: 6_000, seconds: 60 };
 
