@@ -1,6 +1,65 @@
 import type { callsErrors } from '@kosher/types/errors/calls';
 import type { ErrorPhrases, Phrases } from '../phrase';
 
-export const calls = {} satisfies Phrases;
+export const calls = {
+  voiceCall: ['שיחה קולית', 'Voice call'],
+  videoCall: ['שיחת וידאו', 'Video call'],
+  incomingVoice: ['שיחה קולית נכנסת', 'Incoming voice call'],
+  incomingVideo: ['שיחת וידאו נכנסת', 'Incoming video call'],
+  placing: ['מחייג…', 'Calling…'],
+  ringing: ['מצלצל…', 'Ringing…'],
+  connecting: ['מתחבר…', 'Connecting…'],
+  connected: ['בשיחה', 'Connected'],
+  reconnecting: ['החיבור נקטע. מתחבר מחדש…', 'Connection lost. Reconnecting…'],
+  ended: ['השיחה הסתיימה', 'Call ended'],
+  unanswered: ['אין מענה', 'No answer'],
+  missed: ['שיחה שלא נענתה', 'Missed call'],
+  declined: ['השיחה נדחתה', 'Call declined'],
+  busy: ['הקו תפוס', 'Busy'],
+  failed: ['השיחה לא התחברה', 'The call could not connect'],
+  failedBody: [
+    'ייתכן שהרשת או הסינון חוסמים שיחות. אפשר לשלוח הודעה קולית במקום.',
+    'A network or filter may be blocking calls. You can send a voice note instead.',
+  ],
+  notPlaced: ['אי אפשר להתקשר כעת', 'The call was not placed'],
+  offlineBody: [
+    'לשיחות נדרש חיבור. הודעה תישלח כשהחיבור יחזור.',
+    'Calls need a connection. A message is sent when it returns.',
+  ],
+  encrypted: ['מוצפנת מקצה לקצה', 'End-to-end encrypted'],
+  peerMuted: ['המיקרופון בצד השני מושתק', 'Their microphone is muted'],
+  answer: ['מענה', 'Answer'],
+  answerWithVideo: ['מענה בווידאו', 'Answer with video'],
+  decline: ['דחייה', 'Decline'],
+  hangUp: ['ניתוק', 'Hang up'],
+  mute: ['השתקה', 'Mute'],
+  camera: ['מצלמה', 'Camera'],
+  switchCamera: ['החלפת מצלמה', 'Switch camera'],
+  speaker: ['רמקול', 'Speaker'],
+  callAgain: ['חיוג חוזר', 'Call again'],
+  sendVoiceNote: ['שליחת הודעה קולית', 'Send a voice note'],
+  sendMessage: ['שליחת הודעה', 'Send a message'],
+  carryOnByVoice: ['המשך בקול בלבד', 'Continue with voice only'],
+  microphone_refused: ['אין הרשאה למיקרופון', 'Microphone access is denied'],
+  camera_refused: ['אין הרשאה למצלמה', 'Camera access is denied'],
+  microphone_missing: ['לא נמצא מיקרופון זמין', 'No microphone is available'],
+  camera_missing: ['לא נמצאה מצלמה זמינה', 'No camera is available'],
+  microphone_purpose: ['בלי מיקרופון לא ישמעו אתכם.', 'Without a microphone nobody can hear you.'],
+  camera_purpose: ['בלי מצלמה לא יראו אתכם.', 'Without a camera nobody can see you.'],
+  allowInSettings: ['אפשר לאשר את הגישה בהגדרות המכשיר.', 'You can allow access in Settings.'],
+  allowInBrowser: [
+    'אפשר לאשר את הגישה בהגדרות האתר, בסמל שליד שורת הכתובת.',
+    'You can allow access in the site’s Settings, behind the icon beside the address bar.',
+  ],
+  checkDevice: [
+    'אם יש כזה במכשיר, ודאו שאפליקציה אחרת אינה משתמשת בו.',
+    'If there is one, check that no other app is using it.',
+  ],
+  openSettings: ['פתיחת ההגדרות', 'Open Settings'],
+} satisfies Phrases;
 
-export const callsFailures = {} satisfies ErrorPhrases<typeof callsErrors>;
+export const callsFailures = {
+  CALLS_FROM_FRIENDS_ONLY: ['החשבון הזה מקבל שיחות מחברים בלבד.', 'This person takes calls from friends only.'],
+  ALREADY_IN_CALL: ['כבר מתנהלת שיחה בחשבון שלכם.', 'You are already in a call.'],
+  CALL_NOT_RINGING: ['השיחה הסתיימה, או שנענתה במכשיר אחר.', 'The call has ended, or another device answered it.'],
+} satisfies ErrorPhrases<typeof callsErrors>;
