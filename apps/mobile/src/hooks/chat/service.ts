@@ -15,7 +15,7 @@ export type ChatService = {
   events: {
     change: (listener: (change: ChatChange) => void) => Unsubscribe;
     safetyChange: (listener: (userId: string) => void) => Unsubscribe;
-    wiped: (listener: () => void) => Unsubscribe;
+    wiped: (listener: (userId: string) => void) => Unsubscribe;
   };
 };
 
