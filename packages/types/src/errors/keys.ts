@@ -10,4 +10,10 @@ export const keysErrors = {
   TOO_MANY_DEVICES: [409, 'An account has at most 8 devices. Remove one first.'],
   KEY_CHANGE_UNACCEPTED: [409, 'The safety number of this verified contact has changed. Accept the change first.'],
   KEYS_UNREADABLE: [500, 'The keys on this device cannot be read.'],
+
+  // Raised by the app lock, on the device.
+  BAD_LOCK_PIN: [400, 'A PIN has 4 to 12 digits.'],
+  LOCK_PINS_DIFFER: [400, 'The two PINs differ.'],
+  WRONG_LOCK_PIN: [403, 'The PIN is wrong.'],
+  LOCK_PIN_WAIT: [429, 'Too many wrong PINs. Wait, then try again.'],
 } as const;
