@@ -1,4 +1,4 @@
-import { accounts, accountsFailures } from './strings/accounts';
+import { accounts, accountsFailures, bellKinds } from './strings/accounts';
 import { calls, callsFailures } from './strings/calls';
 import { chat, chatFailures } from './strings/chat';
 import { common, commonFailures } from './strings/common';
@@ -16,6 +16,7 @@ import { support, supportFailures } from './strings/support';
 export const catalogue = {
   common,
   accounts,
+  bellKinds,
   keys,
   chat,
   media,

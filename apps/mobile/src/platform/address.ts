@@ -1,3 +1,4 @@
+import { reloadAppAsync } from 'expo';
 import * as Linking from 'expo-linking';
 
 /** The server that this build starts with. Empty until the user types one, if the build names none. */
@@ -7,3 +8,5 @@ export const canChooseServer: boolean = true;
 /** The latest link that opened the app, which may have arrived before sign-in. */
 export const openingLink = (): string | null => Linking.getLinkingURL();
 export const forgetOpeningLink = (): void => Linking.clearInitialURL();
+
+export const reloadApp = (): void => void reloadAppAsync();

@@ -3,3 +3,5 @@ export const canChooseServer = false;
 
 export const openingLink = () => location.href;
 export const forgetOpeningLink = () => history.replaceState(null, '', '/');
+
+export const reloadApp = () => location.reload();

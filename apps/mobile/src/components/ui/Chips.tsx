@@ -4,7 +4,7 @@ import { Inline } from './Layout';
 import { Tap } from './Tap';
 import { Text } from './Text';
 
-interface ChipsProps<Value> {
+export interface ChipsProps<Value> {
   /** Names the group for screen readers. */
   label: string;
   options: readonly { value: Value; label: string }[];
