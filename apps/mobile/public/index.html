@@ -8,6 +8,9 @@
     />
     <meta name="theme-color" content="#070b18" />
     <title>רשת כשרה</title>
+    <link rel="manifest" href="/manifest.webmanifest" />
+    <link rel="icon" href="/icon-192.png" />
+    <link rel="apple-touch-icon" href="/icon-192.png" />
     <style>
       html,
       body,

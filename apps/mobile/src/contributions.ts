@@ -5,10 +5,10 @@ import type { AppNavigation } from './destinations';
 
 /** The places where one area shows something on another's screen, and the props that it gets there. */
 export interface SlotProps {
-  /** At the end of every header, and under it. */
+  /** At the end of a header, and under it, on the screens behind the gates. */
   headerEnd: object;
   underHeader: object;
-  /** Under the sign-in form. */
+  /** Under the sign-in form. Import it directly: loading anything `later` fetches the signed-in app's shared code. */
   welcomeLinks: object;
   /** In Profile setup. A question saves its own answer. */
   setupQuestions: object;

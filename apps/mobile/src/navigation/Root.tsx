@@ -8,13 +8,15 @@ import { ContributionsContext } from '../contributions';
 import { createQueryClient } from '../hooks/api';
 import { ClientContext, useWatch } from '../hooks/client';
 import { InputRoot } from '../platform/keyboard';
-import { later } from './area';
+import { later, preload } from './area';
 import { areas } from './areas';
 import { Boundary } from './Boundary';
 import { SignedOut } from './SignedOut';
 import { Themed } from './Themed';
 
-const SignedIn = later(() => import('./SignedIn'), 'SignedIn');
+// Gates nest, so each would otherwise start to load only once the one around it had.
+const neededAtOnce = areas.flatMap(({ gate, tabs }) => [gate, ...Object.values(tabs ?? {})]);
+const SignedIn = later(async () => (await Promise.all([import('./SignedIn'), preload(neededAtOnce)]))[0], 'SignedIn');
 
 /** Remounted for each account, so that no reply, question or toast of one is shown to the next. */
 function AccountScope({ children }: PropsWithChildren) {

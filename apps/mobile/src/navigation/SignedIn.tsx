@@ -1,5 +1,5 @@
 import type { LinkingOptions } from '@react-navigation/native';
-import { useMemo, useState, type RefObject } from 'react';
+import { useEffect, useMemo, useState, type RefObject } from 'react';
 import { Slot } from '../components/Slot';
 import { Screen } from '../components/ui/Screen';
 import { FailureCard } from '../components/ui/States';
@@ -10,6 +10,8 @@ import { useStayConnected } from '../hooks/accounts/connection';
 import { useClient } from '../hooks/client';
 import { SignOutStepsContext, type SignOutStep } from '../hooks/sign-out';
 import { openingLink } from '../platform/address';
+import { prepareForOffline } from '../platform/offline';
+import { preload } from './area';
 import { areas } from './areas';
 import { Waiting } from './Boundary';
 import { Container, joinScreens, ScreenStack } from './stack';
@@ -35,6 +37,7 @@ export function SignedIn({ userId }: { userId: string }) {
   const { account, error, retry } = useAccountSource(userId);
   const [signOutSteps] = useState(() => new Set<RefObject<SignOutStep>>());
   useStayConnected();
+  useEffect(() => prepareForOffline(preload), []);
 
   const linking = useMemo<LinkingOptions<ScreenParams>>(
     () => ({

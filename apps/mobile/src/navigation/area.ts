@@ -1,4 +1,4 @@
-import { lazy, type ComponentType, type PropsWithChildren } from 'react';
+import { createElement, lazy, useState, type ComponentType, type PropsWithChildren } from 'react';
 import type { Contribution } from '../contributions';
 import type { ScreenName, ScreenProps, TabName } from '../destinations';
 
@@ -20,8 +20,25 @@ export interface AppArea extends Contribution {
   gate?: ComponentType<PropsWithChildren>;
 }
 
-/** `later(() => import('./Page'), 'Page')` loads that export when it is first shown. */
-export const later = <Module extends Record<Name, ComponentType<never>>, Name extends keyof Module>(
+const loaders = new Map<unknown, () => Promise<unknown>>();
+
+/** `later(() => import('./Page'), 'Page')` loads that export when it is first shown, or preloaded. */
+export function later<Module extends Record<Name, ComponentType<never>>, Name extends keyof Module>(
   load: () => Promise<Module>,
   name: Name,
-) => lazy(async () => ({ default: (await load())[name] as ComponentType })) as unknown as Module[Name];
+) {
+  let loaded: ComponentType | undefined;
+  const fetchPart = async () => ({ default: (loaded = (await load())[name] as ComponentType) });
+  const Suspending = lazy(fetchPart);
+  function Later(props: object) {
+    // A preloaded part skips Suspense, whose fallback React would keep up for 300 ms.
+    const [Part] = useState(() => loaded ?? Suspending);
+    return createElement(Part, props);
+  }
+  loaders.set(Later, fetchPart);
+  return Later as Module[Name];
+}
+
+/** Loads these parts side by side, or all of them. One that fails is tried again when it is shown. */
+export const preload = (parts: unknown[] = [...loaders.keys()]) =>
+  Promise.allSettled(parts.map(async (part) => loaders.get(part)?.()));

@@ -55,7 +55,7 @@ export function Screen({ title, actions, bell, onBack, scroll = true, footer, wi
             {(bell ?? inTabs) && <Slot of="headerEnd" />}
           </Inline>
         )}
-        <Slot of="underHeader" />
+        {navigation && <Slot of="underHeader" />}
         {scroll ? (
           <ScrollView role="main" keyboardShouldPersistTaps="handled" contentContainerStyle={[styles.body, column]}>
             {children}

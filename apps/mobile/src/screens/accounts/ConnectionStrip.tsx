@@ -1,6 +1,5 @@
-import { use, useEffect, useState } from 'react';
+import { useEffect, useState } from 'react';
 import { OfflineStrip } from '../../components/ui/States';
-import { AccountContext } from '../../hooks/account';
 import { useLink } from '../../hooks/client';
 
 // A reconnection is usually over before anyone needs to hear of it.
@@ -9,7 +8,6 @@ const GRACE_MS = 2000;
 /** Offline means that our own server is out of reach, whatever the system says of the internet. */
 export function ConnectionStrip() {
   const offline = useLink() === 'offline';
-  const signedIn = use(AccountContext) !== null;
   const [lasting, setLasting] = useState(false);
   useEffect(() => {
     if (!offline) return;
@@ -19,5 +17,5 @@ export function ConnectionStrip() {
       setLasting(false);
     };
   }, [offline]);
-  return signedIn && lasting ? <OfflineStrip /> : null;
+  return lasting ? <OfflineStrip /> : null;
 }

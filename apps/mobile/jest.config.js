@@ -1,0 +1,29 @@
+const PUBLISHED_UNCOMPILED = [
+  '@?react-native',
+  '@?expo',
+  '@react-navigation',
+  'standard-navigation',
+  '@sentry',
+  '@shopify',
+  '@noble',
+  '@reduxjs',
+  'immer',
+  'react-redux',
+  'p-limit',
+  'yocto-queue',
+  'toqr',
+];
+
+const project = (platform) => ({
+  displayName: platform,
+  preset: `jest-expo/${platform}`,
+  testMatch: ['<rootDir>/test/**/*.test.{ts,tsx}'],
+  setupFiles: ['<rootDir>/test/support/native-modules.js'],
+  modulePathIgnorePatterns: ['<rootDir>/dist', '<rootDir>/.expo'],
+  transformIgnorePatterns: [
+    `/node_modules/(?!${PUBLISHED_UNCOMPILED.join('|')})`,
+    '/node_modules/@react-native/babel-preset/',
+  ],
+});
+
+module.exports = { projects: ['ios', 'android'].map(project), testTimeout: 120_000 };
