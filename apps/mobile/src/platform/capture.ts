@@ -1,4 +1,4 @@
-import type { Facing } from './device-failure';
+import type { Facing } from '@kosher/sdk/calls/types';
 import { listDevices, openDevice } from './webrtc';
 
 /** Each throws a DeviceFailure. Give the track to `releaseTrack` when done. */

@@ -1,5 +1,4 @@
 export type Device = 'microphone' | 'camera';
-export type Facing = 'user' | 'environment';
 
 /** `refused` is mended in Settings. `missing` covers a phone that has none, and a device that will not start. */
 export class DeviceFailure extends Error {

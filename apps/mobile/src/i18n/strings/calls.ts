@@ -36,6 +36,7 @@ export const calls = {
   camera: ['מצלמה', 'Camera'],
   switchCamera: ['החלפת מצלמה', 'Switch camera'],
   speaker: ['רמקול', 'Speaker'],
+  showVideo: ['הצגת הווידאו מהצד השני', 'Show their video'],
   callAgain: ['חיוג חוזר', 'Call again'],
   sendVoiceNote: ['שליחת הודעה קולית', 'Send a voice note'],
   sendMessage: ['שליחת הודעה', 'Send a message'],
