@@ -1,10 +1,3 @@
-import { later, type AppArea } from '../area';
+import type { AppArea } from '../area';
 
-export const callsArea: AppArea = {
-  gate: later(() => import('../../screens/calls/PhoneGate'), 'PhoneGate'),
-  slots: {
-    companion: later(() => import('../../screens/calls/CallLayer'), 'CallLayer'),
-    profileActions: later(() => import('../../screens/calls/CallButtons'), 'ProfileCallButtons'),
-  },
-  bellTargets: { call: (navigation, { from }) => from && navigation.navigate('Conversation', { userId: from.id }) },
-};
+export const callsArea: AppArea = {};
