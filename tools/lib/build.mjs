@@ -1,6 +1,7 @@
 import { existsSync, readdirSync, readFileSync, rmSync, writeFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { brotliCompressSync, constants, gzipSync } from 'node:zlib';
+import { finishWebsite } from '../../apps/mobile/build/finish-website.mjs';
 import { root, run } from './shell.mjs';
 import { whenStale } from './stale.mjs';
 
@@ -49,11 +50,12 @@ function precompress(folder) {
 }
 
 export function buildWebsite() {
-  const appInputs = ['src', 'assets', 'public', 'index.ts', 'app.config.ts', 'metro.config.js']
+  const appInputs = ['src', 'assets', 'build', 'public', 'index.ts', 'app.config.ts', 'metro.config.js']
     .map((name) => `apps/mobile/${name}`)
     .filter((path) => existsSync(join(root, path)));
   return whenStale('apps/mobile/dist', [...appInputs, ...SHARED_INPUTS], () => {
     run('expo', ['export', '--platform', 'web', '--output-dir', 'dist'], { cwd: 'apps/mobile', quiet: true });
+    finishWebsite(join(root, 'apps/mobile/dist'));
     precompress(join(root, 'apps/mobile/dist'));
   });
 }

@@ -7,7 +7,7 @@ export const OPTIONAL_CONSENTS = ['sabbath', 'crashReports', 'promotions'] as co
 export const CONSENT_KINDS = ['notice', 'age', ...OPTIONAL_CONSENTS] as const;
 export type ConsentKind = (typeof CONSENT_KINDS)[number];
 
-const bilingual = z.object({ he: z.string(), en: z.string() });
+export const bilingual = z.object({ he: z.string(), en: z.string() });
 const legalText = z.array(z.object({ title: bilingual, body: bilingual }));
 
 export const legalNotice = z.object({ version: z.string(), sections: legalText, terms: legalText });

@@ -2,6 +2,7 @@ import { CodedError } from '@kosher/types/errors';
 import { Command, CommanderError } from 'commander';
 import { OperatorError } from '../config';
 import { DirectoryInUse } from '../lib/directory-lock';
+import { backupCommands } from './commands/backup';
 import { demoCommand } from './commands/demo';
 import { lessonCommands } from './commands/lessons';
 import { moderatorCommands } from './commands/moderators';
@@ -9,7 +10,14 @@ import { privacyCommands } from './commands/privacy';
 import { sabbathCommand } from './commands/sabbath';
 import type { CommandGroup, Terminal } from './terminal';
 
-const OPERATOR_COMMANDS = [demoCommand, moderatorCommands, sabbathCommand, lessonCommands, privacyCommands];
+const OPERATOR_COMMANDS = [
+  demoCommand,
+  moderatorCommands,
+  sabbathCommand,
+  lessonCommands,
+  privacyCommands,
+  backupCommands,
+];
 
 export async function runCommand(words: string[], terminal: Terminal, extra: CommandGroup[] = []): Promise<void> {
   const program = new Command('kosher-social')

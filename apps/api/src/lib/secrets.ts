@@ -10,13 +10,17 @@ export type SecretFor = (purpose: string) => Buffer;
 
 const secretsFile = z.object({ version: z.literal(1), master: z.string() });
 
+const secretsPath = (config: Config) => join(config.DATA_DIR, 'secrets.json');
+
+export const saveMasterSecret = (config: Config, master: string, path = secretsPath(config)) =>
+  writeFile(path, JSON.stringify({ version: 1, master }), { mode: 0o600, flush: true });
+
 export async function masterSecret(config: Config): Promise<string> {
   if (config.SERVER_SECRET) return config.SERVER_SECRET;
-  const path = join(config.DATA_DIR, 'secrets.json');
+  const path = secretsPath(config);
   if (!existsSync(path)) {
     const draft = `${path}.${process.pid}`;
-    const contents = JSON.stringify({ version: 1, master: randomBytes(32).toString('base64url') });
-    await writeFile(draft, contents, { mode: 0o600, flush: true });
+    await saveMasterSecret(config, randomBytes(32).toString('base64url'), draft);
     // A link never replaces a file, so processes that start together agree on the first one's secret.
     await link(draft, path).catch(() => undefined);
     await rm(draft);

@@ -19,7 +19,7 @@ export const safeHeaders = (config: Config): RequestHandler[] => [
         fontSrc: [SELF],
         manifestSrc: [SELF],
         workerSrc: [SELF, 'blob:'],
-        connectSrc: [SELF, 'blob:', 'data:'],
+        connectSrc: [SELF, 'blob:', 'data:', ...(config.SENTRY_DSN ? [new URL(config.SENTRY_DSN).origin] : [])],
         baseUri: ["'none'"],
         formAction: ["'none'"],
         frameAncestors: ["'none'"],

@@ -3,7 +3,7 @@ import { SERVER_TIME_HEADER } from '@kosher/types/contract';
 import { CodedError, parseInput } from '@kosher/types/errors';
 import { json, Router, type Request, type RequestHandler } from 'express';
 import type { Context } from '../context';
-import { admit, admitAnyone, identify } from '../services/gate.service';
+import { admit, admitAnyone, asStaff, identify } from '../services/gate.service';
 import type { Endpoint } from './endpoint';
 
 const USUAL_BODY_LIMIT = 100_000;
@@ -18,14 +18,16 @@ function handlerFor(ctx: Context, endpoint: Endpoint): RequestHandler {
   return async (request, response) => {
     const actor = route.access === 'anyone' ? null : await identify(ctx, bearerToken(request));
     await (actor ? admit(ctx, name, route, actor) : admitAnyone(ctx, name, route, request.ip ?? ''));
-    await readBody(request, response);
 
-    const fields = route.method === 'GET' ? request.query : (request.body as object | undefined);
-    const input = parseInput(route.input, { ...fields, ...request.params });
-    const result = await endpoint.run({ ctx, actor, request, response }, input);
+    async function work() {
+      await readBody(request, response);
+      const fields = route.method === 'GET' ? request.query : (request.body as object | undefined);
+      const input = parseInput(route.input, { ...fields, ...request.params });
+      const result = await endpoint.run({ ctx, actor, request, response }, input);
+      return { input, reply: response.headersSent ? undefined : route.reply.parse(result) };
+    }
+    const { reply } = await (actor && route.access === 'staff' ? asStaff(ctx, name, actor, work) : work());
     if (response.headersSent) return;
-
-    const reply = route.reply.parse(result);
     if (reply === undefined) response.status(204).end();
     else response.status(route.status ?? 200).json(reply);
   };

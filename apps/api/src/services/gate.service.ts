@@ -1,12 +1,14 @@
 import type { Guarded, Rate } from '@kosher/types/contract';
 import { CodedError } from '@kosher/types/errors';
 import type { OwnAccount } from '@kosher/types/users';
-import { and, eq, isNull } from 'drizzle-orm';
+import { and, eq, gt, isNull, sql } from 'drizzle-orm';
 import type { Context } from '../context';
 import { sessions } from '../db/schema/sessions';
 import { observanceColumns, users } from '../db/schema/users';
+import { fromNow, MINUTE } from '../lib/clock';
 import { readAccessToken } from '../lib/tokens';
 import { observanceOf, restingUntil, type Observance } from '../policies/sabbath';
+import { recordAccess } from './privacy/access-log.service';
 
 /** Who is calling. A socket keeps the one from its handshake, so call `refreshSockets` after changing any of it. */
 export interface Actor {
@@ -19,6 +21,8 @@ export interface Actor {
   staffVerifiedUntil: Date | null;
   createdAt: Date;
 }
+
+export const STAFF_IDLE_LIFE = 15 * MINUTE;
 
 const MEMBER_RATE: Rate = { points: 600, seconds: 60 };
 // A filter puts thousands of households behind one address.
@@ -61,7 +65,36 @@ export async function admit(ctx: Context, name: string, rule: Guarded, actor: Ac
     throw new CodedError('SUSPENDED', { until: actor.suspendedUntil.toISOString() });
   }
 
-  if (rule.access !== 'staff') return;
-  if (actor.role !== 'moderator') throw new CodedError('FORBIDDEN');
-  if (!actor.staffVerifiedUntil || actor.staffVerifiedUntil <= now) throw new CodedError('SECOND_FACTOR_REQUIRED');
+  const refusal = rule.access === 'staff' && (await staffRefusal(ctx, actor));
+  if (!refusal) return;
+  await recordAccess(ctx, actor.userId, name, false);
+  throw new CodedError(refusal);
+}
+
+/** Reads the session afresh, since a socket's Actor may be old, and puts off its idle sign-out. */
+async function staffRefusal(ctx: Context, actor: Actor) {
+  if (actor.role !== 'moderator') return 'FORBIDDEN';
+  const renewed = await ctx.db
+    .update(sessions)
+    .set({
+      staffVerifiedUntil: sql`greatest(${sessions.staffVerifiedUntil}, ${fromNow(ctx.clock, STAFF_IDLE_LIFE).toISOString()})`,
+    })
+    .where(and(eq(sessions.id, actor.sessionId), gt(sessions.staffVerifiedUntil, ctx.clock.now())))
+    .returning({ id: sessions.id });
+  return renewed.length === 0 ? 'SECOND_FACTOR_REQUIRED' : null;
+}
+
+/** Runs an admitted staff route or event, and logs what it saw before anything is returned. */
+export async function asStaff<Done extends { input: unknown; reply: unknown }>(
+  ctx: Context,
+  name: string,
+  actor: Actor,
+  work: () => Promise<Done>,
+): Promise<Done> {
+  let done: Done | undefined;
+  try {
+    return (done = await work());
+  } finally {
+    await recordAccess(ctx, actor.userId, name, done !== undefined, done);
+  }
 }

@@ -5,7 +5,7 @@ import type { Context } from '../context';
 import { emergencyRoom, sessionRoom, userRoom, type SocketServer } from '../lib/broadcaster';
 import { toRefusal } from '../lib/failures';
 import { restingUntil } from '../policies/sabbath';
-import { admit, identify, type Actor } from '../services/gate.service';
+import { admit, asStaff, identify, type Actor } from '../services/gate.service';
 import type { EventHandler, SocketCall, SocketDuties } from './handler';
 
 const HANDSHAKES = { name: 'socket handshakes', points: 240, seconds: 60 };
@@ -79,7 +79,13 @@ export class Gateway {
       const handler = this.handlers.get(name);
       if (!handler) throw new CodedError('NOT_FOUND', undefined, 'There is no such event.');
       await admit(this.ctx, name, handler.event, call.actor);
-      return { reply: handler.event.reply.parse(await handler.run(call, parseInput(handler.event.input, input))) };
+      const { event } = handler;
+      const work = async () => ({
+        input,
+        reply: event.reply.parse(await handler.run(call, parseInput(event.input, input))),
+      });
+      const { reply } = await (event.access === 'staff' ? asStaff(this.ctx, name, call.actor, work) : work());
+      return { reply };
     } catch (error) {
       return { error: toRefusal(this.ctx.logger, name, error).toBody() };
     }

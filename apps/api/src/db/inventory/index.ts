@@ -1,0 +1,18 @@
+import { accountHoldings, complianceHoldings } from './accounts';
+import { callHoldings } from './calls';
+import { fileHoldings } from './files';
+import { keyHoldings } from './keys';
+import { supervisionHoldings } from './supervision';
+
+/**
+ * Everything that the database holds. It drives export, erasure, retention, backup and the definition document.
+ * A table stands after those that it refers to.
+ */
+export const inventory = [
+  ...accountHoldings,
+  ...fileHoldings,
+  ...keyHoldings,
+  ...callHoldings,
+  ...supervisionHoldings,
+  ...complianceHoldings,
+];

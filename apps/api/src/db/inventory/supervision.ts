@@ -1,0 +1,74 @@
+import { eq, inArray, sql } from 'drizzle-orm';
+import { filterWords, reports, reviewCases, verdicts } from '../schema/moderation';
+import { onCallStaff, supportMessages, supportTickets } from '../schema/support';
+import { holding } from './holding';
+
+export const supervisionHoldings = [
+  holding(reviewCases, {
+    category: 'moderation',
+    purpose: 'Items that wait for a moderator',
+    owner: ['authorId'],
+    until: 'until it is decided',
+    // The details of a reported chat hold the recipient's keys and say who reported it.
+    columns: {
+      technical: ['id', 'targetType', 'targetId', 'authorId', 'held', 'createdAt'],
+      personal: ['text', 'mediaKeys', 'flaggedWords'],
+      others: ['details'],
+    },
+  }),
+  holding(reports, {
+    category: 'moderation',
+    purpose: 'Reports that the person made',
+    owner: ['reporterId'],
+    expires: { days: 365, after: 'createdAt', only: eq(reports.state, 'resolved') },
+    columns: {
+      technical: ['id', 'reporterId', 'targetType', 'targetId', 'edition', 'state', 'createdAt'],
+      personal: ['reason'],
+    },
+  }),
+  holding(verdicts, {
+    category: 'moderation',
+    purpose: 'What moderators decided about the person, and why',
+    owner: ['userId'],
+    expires: { days: 365, after: 'createdAt' },
+    columns: {
+      technical: ['id', 'userId', 'targetType', 'targetId', 'createdAt'],
+      personal: ['decision', 'reason', 'excerpt', 'suspendedUntil'],
+      others: ['moderatorId'],
+    },
+  }),
+  holding(filterWords, {
+    category: 'moderation',
+    purpose: "Moderators' changes to the word list",
+    columns: { technical: ['id', 'term', 'kind', 'createdAt'] },
+  }),
+  holding(supportTickets, {
+    category: 'support',
+    purpose: 'Support and emergency tickets',
+    owner: ['userId'],
+    expires: { days: 180, after: 'createdAt' },
+    columns: {
+      technical: ['id', 'userId', 'state', 'alert', 'createdAt'],
+      sensitive: ['emergency', 'rabbiApprovalNote'],
+      others: ['approvalRecordedBy'],
+    },
+  }),
+  holding(supportMessages, {
+    category: 'support',
+    purpose: 'What was written in a ticket',
+    owner: (userId) =>
+      inArray(
+        supportMessages.ticketId,
+        sql`(select ${supportTickets.id} from ${supportTickets} where ${eq(supportTickets.userId, userId)})`,
+      ),
+    until: 'with its ticket',
+    columns: { technical: ['id', 'ticketId', 'fromStaff', 'createdAt'], sensitive: ['body'], others: ['staffId'] },
+  }),
+  holding(onCallStaff, {
+    category: 'support',
+    purpose: 'Moderators who are on call',
+    owner: ['userId'],
+    until: 'until they switch off',
+    columns: { technical: ['userId', 'presentUntil'] },
+  }),
+];

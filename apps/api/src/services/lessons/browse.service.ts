@@ -1,0 +1,69 @@
+import { CodedError } from '@kosher/types/errors';
+import { SHELVES, type Shelf } from '@kosher/types/lessons';
+import { and, asc, count, desc, eq, gt, lt, not, type SQL } from 'drizzle-orm';
+import { z } from 'zod';
+import type { Context } from '../../context';
+import { cutPage, readCursor, type PageRequest } from '../../db/paging';
+import { lessons } from '../../db/schema/lessons';
+import { media } from '../../db/schema/media';
+import { matchesSearch } from '../../db/word-search';
+
+const { id, position, title, series, speaker, topic, mediaType, mediaKey, durationSec, publishedAt } = lessons;
+const summaryColumns = { id, position, title, series, speaker, topic, mediaType, mediaKey, durationSec, publishedAt };
+
+const listKey = z.tuple([z.int().min(0).max(1), z.int32()]);
+const shelfKey = z.string().refine((name) => !name.includes('\0'));
+
+type Query = PageRequest & { q?: string } & Partial<Record<Shelf, string>>;
+
+export async function listLessons(ctx: Context, query: Query) {
+  const { q, cursor, limit } = query;
+  const onShelf = and(...SHELVES.map((shelf) => (query[shelf] ? eq(lessons[shelf], query[shelf]) : undefined)));
+  const inOrder = Boolean(q || query.series);
+  const tiers: (SQL | undefined)[] = q
+    ? [
+        matchesSearch(lessons.headingWords, q),
+        and(matchesSearch(lessons.allWords, q), not(matchesSearch(lessons.headingWords, q))),
+      ]
+    : [undefined];
+  const [firstTier, after] = cursor ? readCursor(listKey, cursor) : [0, undefined];
+
+  const rows = [];
+  for (let tier = firstTier; tier < tiers.length && rows.length <= limit; tier++) {
+    const rest = tier === firstTier && after !== undefined ? (inOrder ? gt : lt)(position, after) : undefined;
+    const found = await ctx.db
+      .select(summaryColumns)
+      .from(lessons)
+      .where(and(onShelf, tiers[tier], rest))
+      .orderBy((inOrder ? asc : desc)(position))
+      .limit(limit + 1);
+    rows.push(...found.map((row) => ({ ...row, tier })));
+  }
+  return cutPage(rows, limit, (last) => [last.tier, last.position]);
+}
+
+export async function listShelves(ctx: Context, { by, cursor, limit }: PageRequest & { by: Shelf }) {
+  const rows = await ctx.db
+    .select({ id: lessons[by], count: count() })
+    .from(lessons)
+    .where(gt(lessons[by], cursor ? readCursor(shelfKey, cursor) : ''))
+    .groupBy(lessons[by])
+    .orderBy(lessons[by])
+    .limit(limit + 1);
+  return cutPage(rows, limit, (last) => last.id);
+}
+
+export async function readLesson(ctx: Context, lessonId: string) {
+  const [found] = await ctx.db
+    .select({
+      ...summaryColumns,
+      text: lessons.text,
+      credit: lessons.credit,
+      file: { key: media.id, size: media.size, type: media.type },
+    })
+    .from(lessons)
+    .leftJoin(media, eq(media.id, mediaKey))
+    .where(eq(id, lessonId));
+  if (!found) throw new CodedError('NOT_FOUND');
+  return found;
+}
