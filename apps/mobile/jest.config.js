@@ -26,4 +26,6 @@ const project = (platform) => ({
   ],
 });
 
-module.exports = { projects: ['ios', 'android'].map(project), testTimeout: 120_000 };
+const buildConfig = { displayName: 'config', testMatch: ['<rootDir>/test/*.spec.js'], transform: {} };
+
+module.exports = { projects: [project('ios'), project('android'), buildConfig], testTimeout: 120_000 };

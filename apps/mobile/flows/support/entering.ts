@@ -9,8 +9,8 @@ export async function signIn(page: Page, { username, password }: { username: str
   await page.getByRole('button', { name: /^(Sign in|כניסה)$/ }).click();
 }
 
-/** Goes through whatever stands between an account's first sign-in and Home. */
-export async function passGates(page: Page) {
-  await expect(page.getByRole('tablist')).toBeVisible();
+/** Goes through whatever stands between an account's first sign-in and Home, or another `arrival`. */
+export async function passGates(page: Page, arrival = page.getByRole('tablist')) {
+  await expect(arrival).toBeVisible();
   return {};
 }

@@ -20,3 +20,5 @@ export const startEdge = (reading: Direction, layout: Direction): TextStyle['tex
 export const drawsFocusRing: boolean = true;
 
 export const ringedInputProps: TextInputProps = {};
+
+export const spaceKeyProps = (_press?: () => unknown): ViewProps => ({});

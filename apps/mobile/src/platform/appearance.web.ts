@@ -21,3 +21,12 @@ export const startEdge = (reading: Direction) => (reading === 'rtl' ? 'right' : 
 export const drawsFocusRing = false;
 
 export const ringedInputProps = { dataSet: { ringed: true } };
+
+/** react-native-web lets Space press buttons only, though switches and checkboxes are expected to take it too. */
+export const spaceKeyProps = (press?: () => unknown) => ({
+  onKeyDown(event: KeyboardEvent) {
+    if (event.key !== ' ' || event.target !== event.currentTarget || event.repeat) return;
+    event.preventDefault();
+    press?.();
+  },
+});

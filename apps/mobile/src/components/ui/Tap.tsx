@@ -1,6 +1,6 @@
 import { useState, type ReactNode } from 'react';
 import { Pressable, type PressableProps, type StyleProp, type ViewStyle } from 'react-native';
-import { drawsFocusRing } from '../../platform/appearance';
+import { drawsFocusRing, spaceKeyProps } from '../../platform/appearance';
 import { themedStyles } from '../../themes/theme';
 import { useLessMotion } from './reduced-motion';
 
@@ -21,6 +21,7 @@ export function Tap({ style, onPress, ...props }: TapProps) {
       onPress={() => void onPress?.()}
       onFocus={() => setFocused(drawsFocusRing)}
       onBlur={() => setFocused(false)}
+      {...(props.role && props.role !== 'button' && spaceKeyProps(onPress))}
       {...props}
       style={({ pressed }) => [
         style,
