@@ -13,6 +13,8 @@ export const mediaErrors = {
   // Raised on the device.
   DEVICE_FULL: [400, 'This device has no room for the file.'],
   DEVICE_STORAGE_FAILED: [400, 'This device cannot store or read files.'],
+  TOO_MANY_FILES: [400, 'No more files can be attached.'],
+  MEDIA_UNPLAYABLE: [415, 'This device cannot play the file. Save it to open it elsewhere.'],
   MICROPHONE_REFUSED: [403, 'The microphone is blocked, or there is none.'],
   CAMERA_REFUSED: [403, 'The camera is blocked, or there is none.'],
   PICTURE_NOT_CONVERTIBLE: [415, 'This device cannot convert the picture. Save it as JPEG first.'],

@@ -1,0 +1,3 @@
+import { webPrimitives } from '@kosher/crypto/attachment';
+
+export const primitivesFor = () => Promise.resolve(webPrimitives);
