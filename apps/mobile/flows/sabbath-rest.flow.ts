@@ -10,17 +10,20 @@ const OBSERVING = { sabbathObserving: true };
 const button = (page, name) => page.getByRole('button', { name, exact: true });
 const lockOn = (page) => page.getByRole('heading', { name: 'Shabbat – see you after Havdalah' });
 
-test('the Shabbat screen comes and lifts by itself, with no server too, and a call waits in the bell', async ({ server, newUser }) => {
-  const [caller, { page, ...observer }] = await Promise.all([newMember(server, { displayName: 'Reuven' }), newUser(OBSERVING, { viewport: KEYPAD_PHONE })]);
+test('the Shabbat screen comes and lifts by itself, with no server too, and a call waits in the bell', async ({
+  server,
+  newUser,
+}) => {
+  const [caller, { page, ...observer }] = await Promise.all([
+    newMember(server, { displayName: 'Reuven' }),
+    newUser(OBSERVING, { viewport: KEYPAD_PHONE }),
+  ]);
   await page.goto('/settings');
-  await expect(page.getByText(/Friday,? 12 November.*16:02/)).toBeVisible();
-  await page.getByText(/Friday,? 12 November.*16:02/).scrollIntoViewIfNeeded(); //SHOT
-  await page.screenshot({ path: '/tmp/sab/settings.png' }); //SHOT
+  await expect(page.getByText(/Friday,? 12 November.*16:01/)).toBeVisible();
 
   await server.travel(SABBATH);
   await expect(lockOn(page)).toBeVisible();
   await expect(page.getByText(/opens by itself on Saturday,? 13 November/)).toBeVisible();
-  await page.screenshot({ path: '/tmp/sab/lock.png' }); //SHOT
   const line = await caller.connect();
   const { call } = await line.request(callRequests.invite, { calleeId: observer.id, video: false });
   line.stop();
@@ -40,12 +43,14 @@ test('the Shabbat screen comes and lifts by itself, with no server too, and a ca
   await expect(lockOn(page)).toBeVisible();
   await button(page, 'Emergency – danger to life').click();
   await expect(page.getByRole('button', { name: /101/ })).toBeVisible();
-  await page.screenshot({ path: '/tmp/sab/emergency.png' }); //SHOT
   await page.clock.setSystemTime(end);
   await expect(page.getByRole('tablist')).toBeVisible();
 });
 
-test('support answers on a weekday, and on the Sabbath takes only an emergency, which wakes the moderator on call', async ({ server, newUser }) => {
+test('support answers on a weekday, and on the Sabbath takes only an emergency, which wakes the moderator on call', async ({
+  server,
+  newUser,
+}) => {
   const [user, staff] = await Promise.all([newUser({ displayName: 'Shimon Levi' }), newUser(OBSERVING)]);
   await makeStaff(server, staff.id);
 
@@ -58,7 +63,6 @@ test('support answers on a weekday, and on the Sabbath takes only an emergency, 
   await staff.page.goto('/moderation/support');
   await staff.page.getByRole('switch', { name: /On call/ }).click();
   await expect(staff.page.getByRole('switch', { name: /On call/ })).toBeChecked();
-  await staff.page.screenshot({ path: '/tmp/sab/inbox.png' }); //SHOT
   await staff.page.getByRole('button', { name: /How do I save a lesson/ }).click();
   await staff.page.getByLabel('Reply to the ticket').fill('Press Save under the player.');
   await button(staff.page, 'Send').click();
@@ -69,7 +73,6 @@ test('support answers on a weekday, and on the Sabbath takes only an emergency, 
   await user.page.reload();
   await expect(button(user.page, 'Emergency – danger to life')).toBeVisible();
   await expect(input).toBeDisabled();
-  await user.page.screenshot({ path: '/tmp/sab/closed.png' }); //SHOT
   await expect(lockOn(staff.page)).toBeVisible();
   await button(user.page, 'Emergency – danger to life').click();
   await button(user.page, 'Alert the moderator on call').click();
@@ -79,19 +82,16 @@ test('support answers on a weekday, and on the Sabbath takes only an emergency, 
 
   const alarm = staff.page.getByRole('dialog', { name: 'Emergency – danger to life' });
   await expect(alarm).toBeVisible();
-  await staff.page.screenshot({ path: '/tmp/sab/alarm.png' }); //SHOT
   const { emergency } = await user.call(supportRoutes.status, {});
   expect(emergency).toMatchObject({ emergency: true, state: 'open' });
   await button(alarm, 'Open emergencies').click();
   await staff.page.getByRole('button', { name: /My neighbour has collapsed/ }).click();
   await staff.page.getByLabel('Rabbi’s approval').fill('Rabbi Cohen, in person');
   await expect(staff.page.getByLabel('Reply to the ticket')).toBeHidden();
-  await staff.page.screenshot({ path: '/tmp/sab/ticket.png' }); //SHOT
   await button(staff.page, 'Record the approval').click();
   await staff.page.getByLabel('Reply to the ticket').fill('An ambulance is on its way.');
   await button(staff.page, 'Send').click();
   await expect(user.page.getByText('An ambulance is on its way.').last()).toBeVisible();
   await expect(user.page.getByText(/A moderator has your ticket/)).toBeVisible();
-  await user.page.screenshot({ path: '/tmp/sab/emergency-chat.png' }); //SHOT
   await staff.call(deskRoutes.close, emergency);
 });

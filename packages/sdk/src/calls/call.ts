@@ -1,4 +1,12 @@
-import { callRequests, isUnderWay, RING_SECONDS, type Admission, type CallRecord, type CallSignal, type IceServer } from '@kosher/types/calls';
+import {
+  callRequests,
+  isUnderWay,
+  RING_SECONDS,
+  type Admission,
+  type CallRecord,
+  type CallSignal,
+  type IceServer,
+} from '@kosher/types/calls';
 import { CodedError, hasCode } from '@kosher/types/errors';
 import type { Person } from '@kosher/types/users';
 import { Observable } from '../observable';
@@ -21,6 +29,7 @@ export class Call {
   private iceServers?: IceServer[];
   /** News that overtook the reply to the invitation or answer. */
   private readonly heardEarly: CallRecord[] = [];
+  private earlyOffer?: CallSignal;
   private ringLimit?: ReturnType<typeof setTimeout>;
   private unsentEnd: { id: string; failed: boolean } | null = null;
 
@@ -73,7 +82,8 @@ export class Call {
       if (this.view.get().phase === 'over') return;
       this.enter(await this.parts.client.realtime.request(callRequests.answer, { id }));
     } catch (problem) {
-      if (hasCode(problem, 'CALL_NOT_RINGING') || this.heardEarly.some((heard) => heard.id === id)) return this.finish('gone');
+      if (hasCode(problem, 'CALL_NOT_RINGING') || this.heardEarly.some((heard) => heard.id === id))
+        return this.finish('gone');
       await this.media.setCamera(null);
       if (this.view.get().phase !== 'over') this.show({ phase: 'incoming', problem });
     }
@@ -106,7 +116,9 @@ export class Call {
 
   receive(peerId: string, signal: CallSignal): void {
     const fresh = signal.expiresAt > this.parts.client.clock.now();
-    if (peerId === this.peer.id && signal.callId === this.id && fresh) this.link?.receive(signal);
+    if (peerId !== this.peer.id || signal.callId !== this.id || !fresh) return;
+    if (this.link) this.link.receive(signal);
+    else this.earlyOffer = signal;
   }
 
   /** After a reconnection. */
@@ -157,6 +169,7 @@ export class Call {
       onStatus: (status) => this.follow(status),
     });
     this.link.update(camera?.track ?? null);
+    if (this.earlyOffer) this.link.receive(this.earlyOffer);
   }
 
   private follow(status: Parameters<LinkEvents['onStatus']>[0]) {
@@ -193,7 +206,8 @@ export class Call {
         callId: record.id,
         video: record.video,
         outcome: connectedAt === null ? unconnected : 'ended',
-        durationSec: connectedAt === null ? 0 : Math.max(0, Math.round((parts.client.clock.now() - connectedAt) / 1_000)),
+        durationSec:
+          connectedAt === null ? 0 : Math.max(0, Math.round((parts.client.clock.now() - connectedAt) / 1_000)),
       })
       .catch(ignore);
   }

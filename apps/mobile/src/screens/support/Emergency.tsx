@@ -14,7 +14,12 @@ import { FailureNote, Note } from '../../components/ui/States';
 import { useAction, usePages } from '../../hooks/api';
 import { OWN_SUPPORT, useSupportStatus } from '../../hooks/support/status';
 
-const ALERT_TONES = { nobodyOnCall: 'danger', alerting: 'warning', unacknowledged: 'danger', acknowledged: 'success' } as const;
+const ALERT_TONES = {
+  nobodyOnCall: 'danger',
+  alerting: 'warning',
+  unacknowledged: 'danger',
+  acknowledged: 'success',
+} as const;
 
 interface Framed {
   /** Given on the Shabbat screen, which stands outside the navigator. */
@@ -26,26 +31,46 @@ function EmergencyForm({ onBack, onRaised }: Framed & { onRaised: () => void }) 
   const form = useForm({ resolver: zodResolver(emergencyFields), defaultValues: { description: '' } });
   const raise = useAction(supportRoutes.raiseEmergency, { refresh: OWN_SUPPORT, onError: () => undefined });
   const submit = form.handleSubmit((fields) => raise.mutate(fields, { onSuccess: onRaised }));
-  return (
-    <Screen title={t('support.emergency')} onBack={onBack}>
-      <EmergencyNumbers />
-      <FormField multiline control={form.control} name="description" label={t('support.description')} hint={t('support.descriptionHint')} />
+  const footer = (
+    <>
       <FailureNote error={raise.error} />
       <Button label={t('support.alertOnCall')} busy={raise.isPending} onPress={submit} />
+    </>
+  );
+  return (
+    <Screen title={t('support.emergency')} onBack={onBack} footer={footer}>
+      <EmergencyNumbers />
+      <FormField
+        multiline
+        control={form.control}
+        name="description"
+        label={t('support.description')}
+        hint={t('support.descriptionHint')}
+      />
     </Screen>
   );
 }
 
-function EmergencyChat({ ticket: { id, state, alert }, onBack, onAnother }: Framed & { ticket: Ticket; onAnother: () => void }) {
+function EmergencyChat({
+  ticket: { id, state, alert },
+  onBack,
+  onAnother,
+}: Framed & { ticket: Ticket; onAnother: () => void }) {
   const { t } = useTranslation();
   const messages = usePages(supportRoutes.messages, { ticketId: id });
   const add = useAction(supportRoutes.addToEmergency, { refresh: OWN_SUPPORT, onError: () => undefined });
   const closed = state === 'closed';
-  const footer = !closed && <WriteBar label={t('support.yourMessage')} send={(body) => add.mutateAsync({ id, body })} />;
+  const footer = !closed && (
+    <WriteBar label={t('support.yourMessage')} send={(body) => add.mutateAsync({ id, body })} />
+  );
   return (
     <Screen title={t('support.emergency')} onBack={onBack} scroll={false} footer={footer}>
       <Thread pages={messages} header={<EmergencyNumbers />}>
-        {alert && !closed ? <Note tone={ALERT_TONES[alert]} text={t(`support.alert_${alert}`)} /> : <TicketTag state={state} />}
+        {alert && !closed ? (
+          <Note tone={ALERT_TONES[alert]} text={t(`support.alert_${alert}`)} />
+        ) : (
+          <TicketTag state={state} />
+        )}
         <Button kind={closed ? 'danger' : 'quiet'} label={t('support.newEmergency')} onPress={onAnother} />
       </Thread>
     </Screen>
