@@ -5,8 +5,8 @@ export const keys = {
   section: ['אבטחה', 'Security'],
   password: ['סיסמה', 'Password'],
   username: ['שם משתמש', 'Username'],
-  digitsTyped: ['{{typed}} מתוך {{total}} ספרות', '{{typed}} of {{total}} digits'],
-  preparing: ['מכינים את הצ׳אטים…', 'Getting your chats ready…'],
+  dismiss: ['הסתרת ההודעה', 'Dismiss'],
+  otherPerson: ['הצד השני', 'the other person'],
   unavailableTitle: ['לא הצלחנו לפתוח את הצ׳אטים', 'Your chats could not be opened'],
   notNow: ['המשך בלי צ׳אטים בינתיים', 'Continue without chats for now'],
   signOutWarning: [
@@ -15,6 +15,8 @@ export const keys = {
   ],
 
   code: ['קוד שחזור', 'Recovery code'],
+  codeHint: ['42 ספרות, עם רווחים או בלעדיהם', '42 digits, with or without spaces'],
+  codeAndBackup: ['קוד שחזור וגיבוי', 'Recovery code and backup'],
   saveCodeTitle: ['שמרו את קוד השחזור', 'Save your recovery code'],
   saveCodeBody: [
     'אם תשכחו את הסיסמה או תחליפו מכשיר, הקוד הזה יחזיר לכם את החשבון ואת הצ׳אטים.',
@@ -79,7 +81,7 @@ export const keys = {
   freshStartCancel: ['ביטול הבקשה', 'Cancel the request'],
   takeoverTitle: ['מישהו ביקש לאפס את הצ׳אטים שלכם', 'Someone asked to reset your chats'],
   takeoverBody: [
-    'הבקשה נשלחה ממכשיר אחר, עם הסיסמה שלכם. אם לא תבטלו אותה עד {{when}}, המכשיר הזה ינותק והודעות חדשות יגיעו אליו במקומכם.',
+    'הבקשה נשלחה ממכשיר אחר, עם הסיסמה שלכם. אם לא תבטלו אותה עד {{when}}, המכשיר הזה ינותק והודעות חדשות יגיעו למכשיר האחר.',
     'The request came from another device, with your password. Unless you cancel it by {{when}}, this device is signed out and new messages go to that one.',
   ],
   takeoverStop: ['זה לא אני, לבטל', 'That was not me. Cancel it'],
