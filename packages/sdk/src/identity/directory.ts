@@ -2,9 +2,9 @@ import { everyDevice, followList, listHistory, type ListHistory, type SignedList
 import { CodedError } from '@kosher/types/errors';
 import { keyRoutes, LISTS_PER_PAGE } from '@kosher/types/keys';
 import mitt from 'mitt';
-import pLimit from 'p-limit';
 import { z } from 'zod';
 import type { Client } from '../client';
+import { Turns } from './turns';
 import type { IdentityStore, SenderDevice } from './types';
 
 const pinned = z.object({
@@ -34,7 +34,7 @@ function findDevice({ history }: Pin, deviceId: string): SenderDevice | undefine
 export class Directory {
   readonly events = mitt<{ safety: string; moved: string }>();
   private readonly pins = new Map<string, Pin>();
-  private readonly writes = pLimit(1);
+  private readonly writes = new Turns();
 
   constructor(
     private readonly client: Client,
@@ -61,7 +61,7 @@ export class Directory {
 
   /** Adds the lists that follow version `after`, skipping those that another call has added meanwhile. */
   extend(userId: string, after: number, lists: SignedList[]): Promise<void> {
-    return this.writes(async () => {
+    return this.writes.take(async () => {
       const before = await this.read(userId);
       let history = before?.history ?? null;
       for (const list of lists.slice((history?.list.version ?? 0) - after)) history = follow(userId, history, list);
@@ -77,7 +77,7 @@ export class Directory {
 
   /** `judge` sees the latest pin, and may throw. */
   setTrust(userId: string, judge: (pin: Pin) => Pin['trust']): Promise<void> {
-    return this.writes(async () => {
+    return this.writes.take(async () => {
       const pin = await this.read(userId);
       if (!pin) throw new CodedError('NO_KEYS_YET');
       await this.save(userId, { ...pin, trust: judge(pin), changedAt: null });
@@ -99,7 +99,7 @@ export class Directory {
   }
 
   idle(): Promise<void> {
-    return this.writes(() => undefined);
+    return this.writes.over();
   }
 
   private async save(userId: string, pin: Pin) {

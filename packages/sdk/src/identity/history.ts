@@ -41,7 +41,7 @@ export async function sendOwedHistory(ring: Keyring) {
 
 async function sendHistory(ring: Keyring, deviceId: string) {
   // A list change that is under way may be about to add this device.
-  await ring.inTurn(() => undefined);
+  await ring.turns.over();
   const { record, history } = ring.member();
   const device = recipientsIn(history.list).find(({ id }) => id === deviceId);
   const archive = device && (await ring.options.history.exportHistory());

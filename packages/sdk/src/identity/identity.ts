@@ -57,7 +57,7 @@ export function createIdentity(client: Client, options: IdentityOptions): Identi
         link.subscribe(() => link.get() === 'online' && void syncQuietly()),
       ];
       // The sync meets the same failure, and shows it in the state.
-      await ring.inTurn(() => ring.load()).catch(() => undefined);
+      await ring.turns.take(() => ring.load()).catch(() => undefined);
       const synced = syncQuietly();
       if (!ring.membership()) await synced;
     },

@@ -1,11 +1,11 @@
 import { CodedError, hasCode } from '@kosher/types/errors';
 import type { KeyStatus } from '@kosher/types/keys';
-import pLimit from 'p-limit';
 import type { Client } from '../client';
 import { Observable } from '../observable';
 import { Directory } from './directory';
 import { deviceRecord, isListed, isMember, isRevoked, makeRecord, packageKey, RECORD_KEY, stateOf } from './record';
 import type { DeviceRecord } from './record';
+import { Turns } from './turns';
 import type { IdentityNotices, IdentityOptions, IdentityState } from './types';
 
 function setIfChanged<Value>(observable: Observable<Value>, value: Value) {
@@ -23,14 +23,14 @@ export class Keyring {
   readonly notices = new Observable<IdentityNotices>({ freshStart: null, newDevices: [], history: 'complete' });
   readonly directory: Directory;
   /** Held by whatever syncs or changes the account's list. */
-  readonly inTurn = pLimit(1);
+  readonly turns = new Turns();
   record: DeviceRecord | null = null;
   status: KeyStatus | null = null;
   /** A restore that has not finished. It closes over the vault's keys, which are never stored. */
   restore: (() => Promise<void>) | null = null;
   stopped = false;
   private loaded = false;
-  private readonly writes = pLimit(1);
+  private readonly writes = new Turns();
   private readonly chores = new Map<string, Promise<void>>();
 
   constructor(
@@ -82,12 +82,12 @@ export class Keyring {
     if (record && !(history && (isRevoked(record, history) || isListed(record, history)))) return record;
     const fresh = await makeRecord();
     const oldPackages = Object.fromEntries(record?.packageIds.map((id) => [packageKey(id), null]) ?? []);
-    await this.writes(() => this.write(fresh, oldPackages));
+    await this.writes.take(() => this.write(fresh, oldPackages));
     return fresh;
   }
 
   update(edit: (record: DeviceRecord) => Partial<DeviceRecord>, alongside: Record<string, unknown> = {}) {
-    return this.writes(async () => {
+    return this.writes.take(async () => {
       if (!this.record) throw new CodedError('DEVICE_NOT_LISTED');
       await this.write({ ...this.record, ...edit(this.record) }, alongside);
     });
@@ -125,7 +125,7 @@ export class Keyring {
 
   async stop() {
     this.stopped = true;
-    await this.inTurn(() => undefined);
+    await this.turns.over();
     await Promise.all(this.chores.values());
     await this.directory.idle();
   }

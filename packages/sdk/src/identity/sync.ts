@@ -70,7 +70,7 @@ async function catchUp(ring: Keyring): Promise<KeyStatus> {
 }
 
 export const sync = (ring: Keyring) =>
-  ring.inTurn(async () => {
+  ring.turns.take(async () => {
     if (ring.stopped) return;
     try {
       startChores(ring, await catchUp(ring));
@@ -83,7 +83,7 @@ export const sync = (ring: Keyring) =>
 
 /** Runs a change against the latest list, and again if another device published first. */
 export async function changeList(ring: Keyring, change: (status: KeyStatus) => Promise<void>) {
-  await ring.inTurn(async () => {
+  await ring.turns.take(async () => {
     for (let attempt = 1; ; attempt++) {
       try {
         return await change(await catchUp(ring));
