@@ -15,10 +15,10 @@ allowBuilds:
 
 # ts-mls pins older releases of these as peers.
 overrides:
-  '@noble/ciphers': 2.4.0
-  '@noble/curves': 2.4.0
-  '@noble/hashes': 2.4.0
-  '@noble/post-quantum': 0.7.1
+  'ts-mls>@noble/ciphers': 2.4.0
+  'ts-mls>@noble/curves': 2.4.0
+  'ts-mls>@noble/hashes': 2.4.0
+  'ts-mls>@noble/post-quantum': 0.7.1
 
 minimumReleaseAgeExclude:
   - zod@4.7.3

@@ -1,4 +1,4 @@
-import { existsSync, readdirSync, readFileSync, rmSync, writeFileSync } from 'node:fs';
+import { cpSync, existsSync, readdirSync, readFileSync, rmSync, writeFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { brotliCompressSync, constants, gzipSync } from 'node:zlib';
 import { finishWebsite } from '../../apps/mobile/build/finish-website.mjs';
@@ -49,12 +49,19 @@ function precompress(folder) {
   }
 }
 
+function copyPdfReader(folder) {
+  for (const name of ['pdf', 'pdf.worker']) {
+    cpSync(join(root, `node_modules/pdfjs-dist/legacy/build/${name}.min.mjs`), join(folder, `${name}.js`));
+  }
+}
+
 export function buildWebsite() {
   const appInputs = ['src', 'assets', 'build', 'public', 'index.ts', 'app.config.ts', 'metro.config.js']
     .map((name) => `apps/mobile/${name}`)
     .filter((path) => existsSync(join(root, path)));
   return whenStale('apps/mobile/dist', [...appInputs, ...SHARED_INPUTS], () => {
     run('expo', ['export', '--platform', 'web', '--output-dir', 'dist'], { cwd: 'apps/mobile', quiet: true });
+    copyPdfReader(join(root, 'apps/mobile/dist/assets/pdfjs'));
     finishWebsite(join(root, 'apps/mobile/dist'));
     precompress(join(root, 'apps/mobile/dist'));
   });

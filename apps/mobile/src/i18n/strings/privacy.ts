@@ -12,8 +12,6 @@ export const privacy = {
   officer: ['הממונה על הגנת הפרטיות', 'Privacy officer'],
   localServer: ['מי שמפעיל את השרת הזה', 'Whoever runs this server'],
   reach: ['מי יכול למצוא אותי ולפנות אליי', 'Who can find and contact me'],
-  discoverable: ['אפשר למצוא אותי לפי שם', 'People can find me by name'],
-  friendsOnly: ['רק חברים יכולים לפנות אליי', 'Only friends can contact me'],
   blocked: ['חסומים', 'Blocked people'],
   devices: ['מכשירים', 'Devices'],
 
