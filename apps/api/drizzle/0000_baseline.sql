@@ -12,6 +12,60 @@ CREATE TABLE "calls" (
 	"callee_deadline" timestamp (3) with time zone NOT NULL
 );
 --> statement-breakpoint
+CREATE TABLE "conversations" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"first_id" uuid,
+	"second_id" uuid,
+	"first_accepted" boolean DEFAULT false NOT NULL,
+	"second_accepted" boolean DEFAULT false NOT NULL,
+	"last_seq" integer DEFAULT 0 NOT NULL,
+	"last_message_at" timestamp (3) with time zone,
+	"coupon_id" uuid,
+	CONSTRAINT "conversations_firstId_secondId_unique" UNIQUE("first_id","second_id")
+);
+--> statement-breakpoint
+CREATE TABLE "envelopes" (
+	"device_id" uuid NOT NULL,
+	"position" bigint NOT NULL,
+	"message_id" uuid NOT NULL,
+	"lane_id" uuid NOT NULL,
+	"lane_index" integer NOT NULL,
+	"body" "bytea" NOT NULL,
+	CONSTRAINT "envelopes_device_id_position_pk" PRIMARY KEY("device_id","position")
+);
+--> statement-breakpoint
+CREATE TABLE "lanes" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"device_id" uuid NOT NULL,
+	"welcome" "bytea" NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "messages" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"position" bigserial NOT NULL,
+	"conversation_id" uuid NOT NULL,
+	"from_first" boolean NOT NULL,
+	"sender_device_id" uuid NOT NULL,
+	"purpose" text NOT NULL,
+	"target_id" uuid,
+	"seq" integer NOT NULL,
+	"status" text NOT NULL,
+	"between_friends" boolean NOT NULL,
+	"commitment" text,
+	"media_id" uuid,
+	"approved_edition" text,
+	"erased_by_sender" boolean DEFAULT false NOT NULL,
+	"erased_by_recipient" boolean DEFAULT false NOT NULL,
+	"expires_at" timestamp (3) with time zone,
+	"created_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "picture_rules" (
+	"user_id" uuid PRIMARY KEY NOT NULL,
+	"rule" text NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE "consents" (
 	"id" uuid PRIMARY KEY NOT NULL,
 	"user_id" uuid NOT NULL,
@@ -327,6 +381,12 @@ CREATE TABLE "users" (
 --> statement-breakpoint
 ALTER TABLE "calls" ADD CONSTRAINT "calls_caller_id_users_id_fk" FOREIGN KEY ("caller_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "calls" ADD CONSTRAINT "calls_callee_id_users_id_fk" FOREIGN KEY ("callee_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "conversations" ADD CONSTRAINT "conversations_first_id_users_id_fk" FOREIGN KEY ("first_id") REFERENCES "public"."users"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "conversations" ADD CONSTRAINT "conversations_second_id_users_id_fk" FOREIGN KEY ("second_id") REFERENCES "public"."users"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "envelopes" ADD CONSTRAINT "envelopes_device_id_devices_id_fk" FOREIGN KEY ("device_id") REFERENCES "public"."devices"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "lanes" ADD CONSTRAINT "lanes_device_id_devices_id_fk" FOREIGN KEY ("device_id") REFERENCES "public"."devices"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "messages" ADD CONSTRAINT "messages_conversation_id_conversations_id_fk" FOREIGN KEY ("conversation_id") REFERENCES "public"."conversations"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "picture_rules" ADD CONSTRAINT "picture_rules_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "consents" ADD CONSTRAINT "consents_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "approval_requests" ADD CONSTRAINT "approval_requests_session_id_sessions_id_fk" FOREIGN KEY ("session_id") REFERENCES "public"."sessions"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "approval_requests" ADD CONSTRAINT "approval_requests_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
@@ -364,6 +424,11 @@ ALTER TABLE "business_profiles" ADD CONSTRAINT "business_profiles_user_id_users_
 CREATE INDEX "calls_caller_id_ended_at_index" ON "calls" USING btree ("caller_id","ended_at");--> statement-breakpoint
 CREATE INDEX "calls_callee_id_ended_at_index" ON "calls" USING btree ("callee_id","ended_at");--> statement-breakpoint
 CREATE INDEX "calls_under_way" ON "calls" USING btree ("id") WHERE "calls"."ended_at" is null;--> statement-breakpoint
+CREATE INDEX "conversations_second_id_index" ON "conversations" USING btree ("second_id");--> statement-breakpoint
+CREATE INDEX "lanes_device_id_index" ON "lanes" USING btree ("device_id");--> statement-breakpoint
+CREATE INDEX "messages_conversation_id_seq_index" ON "messages" USING btree ("conversation_id","seq");--> statement-breakpoint
+CREATE INDEX "messages_media_index" ON "messages" USING btree ("media_id") WHERE "messages"."media_id" is not null;--> statement-breakpoint
+CREATE INDEX "messages_expiry_index" ON "messages" USING btree ("expires_at") WHERE "messages"."expires_at" is not null;--> statement-breakpoint
 CREATE INDEX "consents_user_id_kind_index" ON "consents" USING btree ("user_id","kind");--> statement-breakpoint
 CREATE INDEX "approval_requests_user_id_index" ON "approval_requests" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "devices_user_id_index" ON "devices" USING btree ("user_id");--> statement-breakpoint

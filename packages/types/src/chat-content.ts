@@ -36,3 +36,6 @@ export const messageContent = z.discriminatedUnion('kind', [
   z.object({ kind: z.literal('timer'), seconds: z.literal(DISAPPEAR_AFTER) }),
 ]);
 export type MessageContent = z.infer<typeof messageContent>;
+
+/** Names a conversation in a commitment, before the server has given it an id. */
+export const pairName = (a: string, b: string) => [a, b].sort().join(' ');
