@@ -1,4 +1,5 @@
 import { mkdir } from 'node:fs/promises';
+import type { Redis } from 'ioredis';
 import { pino, type DestinationStream, type Logger } from 'pino';
 import type { Config } from './config';
 import type { Database, RawSql } from './db/database';
@@ -18,6 +19,8 @@ export interface Context {
   db: Database;
   /** The same database without the query builder, for hot paths. Not for use inside `transact`. */
   sql: RawSql;
+  /** Present with REDIS_URL. */
+  redis?: Redis;
   secretFor: SecretFor;
   limiter: Limiter;
   broadcaster: Broadcaster;
@@ -41,14 +44,18 @@ export async function openContext(config: Config, options: ContextOptions = {}):
   const logger = pino({ level: config.LOG_LEVEL, base: null, serializers: { err: describeError } }, options.logTo);
   const database = await openDatabase(config, logger);
   const io = createSocketServer();
+  const cluster = config.REDIS_URL
+    ? await (await import('./lib/redis')).joinCluster(config.REDIS_URL, io, logger)
+    : undefined;
   const ctx: Context = {
     config,
     clock: options.clock ?? systemClock,
     logger,
     db: database.db,
     sql: database.sql,
+    redis: cluster?.commands,
     secretFor: await loadSecrets(config),
-    limiter: new Limiter(config.RATE_LIMIT_FACTOR),
+    limiter: new Limiter(config.RATE_LIMIT_FACTOR, cluster?.commands),
     broadcaster: socketBroadcaster(io),
     events: new Events(),
     resources: new Resources(() => ctx),
@@ -59,6 +66,7 @@ export async function openContext(config: Config, options: ContextOptions = {}):
     async close() {
       await ctx.resources.close();
       await database.close();
+      cluster?.close();
     },
   };
 }

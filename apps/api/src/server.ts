@@ -3,8 +3,8 @@ import { createServer } from 'node:http';
 import type { AddressInfo } from 'node:net';
 import { API_PREFIX } from '@kosher/types/contract';
 import { CodedError } from '@kosher/types/errors';
-import express from 'express';
-import { areas, endpoints, jobs, sweeps } from './areas';
+import express, { type RequestHandler } from 'express';
+import { areas, endpoints, jobs, socketEvents, sweeps } from './areas';
 import type { Context, OpenContext } from './context';
 import { startJobs, startSweeps } from './jobs/scheduler';
 import { replyWithError } from './middleware/errors';
@@ -12,19 +12,23 @@ import { safeHeaders } from './middleware/safe-headers';
 import { website } from './middleware/website';
 import { apiRouter } from './routes/mount';
 import { describeApi } from './routes/openapi';
+import { checkHealth } from './services/health.service';
 import { Gateway } from './socket/gateway';
 
 const DRAIN_MS = 5_000;
 
-function createApp(ctx: Context) {
+function createApp(ctx: Context, observers: RequestHandler[]) {
   let description: object | undefined;
   return express()
     .set('trust proxy', ctx.config.TRUSTED_PROXIES)
     .set('etag', false)
-    .use(safeHeaders(ctx.config))
+    .use(observers, safeHeaders(ctx.config))
     .get('/health', async (_request, response) => {
-      await ctx.sql.query('select 1');
-      response.set('cache-control', 'no-store').json({ status: 'ok' });
+      const health = await checkHealth(ctx);
+      response
+        .status(health.status === 'ok' ? 200 : 503)
+        .set('cache-control', 'no-store')
+        .json(health);
     })
     .get(['/openapi.json', `${API_PREFIX}/openapi.json`], (_request, response) => {
       response.json((description ??= describeApi(endpoints.map(({ route }) => route))));
@@ -46,7 +50,13 @@ export interface RunningServer {
 }
 
 export async function startServer({ ctx, io }: OpenContext, { cron = true } = {}): Promise<RunningServer> {
-  const http = createServer({ requestTimeout: 0 }, createApp(ctx));
+  const { METRICS_PORT } = ctx.config;
+  const eventNames = socketEvents.map(({ event }) => event.name);
+  const metrics = METRICS_PORT
+    ? await (await import('./middleware/metrics')).serveMetrics(METRICS_PORT, io, eventNames)
+    : undefined;
+  // A large upload on a slow line takes as long as it takes.
+  const http = createServer({ requestTimeout: 0 }, createApp(ctx, metrics ? [metrics.timeRequests] : []));
   const gateway = new Gateway(ctx, io, areas);
   io.attach(http);
   await once(http.listen({ port: ctx.config.PORT, host: ctx.config.HOST, backlog: 4096 }), 'listening');
@@ -66,6 +76,7 @@ export async function startServer({ ctx, io }: OpenContext, { cron = true } = {}
       await Promise.all([io.close(), stopSweeps(), stopJobs?.()]);
       clearTimeout(deadline);
       await gateway.drain();
+      metrics?.close();
     },
   };
 }

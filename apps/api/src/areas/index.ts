@@ -31,6 +31,7 @@ export const areas = [
 ];
 
 export const endpoints = areas.flatMap((area) => area.endpoints ?? []);
+export const socketEvents = areas.flatMap((area) => area.events ?? []);
 export const jobs = areas.flatMap((area) => area.jobs ?? []);
 export const sweeps = areas.flatMap((area) => area.sweeps ?? []);
 

@@ -32,7 +32,9 @@ export const createSocketServer = (): SocketServer =>
 export const socketBroadcaster = (io: SocketServer): Broadcaster => ({
   emit(rooms, event, payload) {
     // To socket.io, an empty list of rooms means everyone. Parsing drops the fields that were not declared.
-    if (rooms.length > 0) io.to(rooms).emit(event.name, event.payload.parse(payload));
+    if (rooms.length === 0) return;
+    const socket = typeof rooms === 'string' ? io.sockets.sockets.get(rooms) : undefined;
+    (socket ?? io.to(rooms)).emit(event.name, event.payload.parse(payload));
   },
   leave: (room, other) => io.in(room).socketsLeave(other),
   drop: (room) => void io.in(room).disconnectSockets(true),

@@ -1,13 +1,15 @@
-import type { ErrorRequestHandler } from 'express';
+import type { ErrorRequestHandler, Request } from 'express';
 import type { Context } from '../context';
 import { toRefusal } from '../lib/failures';
+
+/** For logs and metrics, in place of the address: that can hold a search or a signed link. */
+export const routePattern = (request: Request) =>
+  String((request.route as { path?: unknown } | undefined)?.path ?? 'other');
 
 export const replyWithError =
   (ctx: Context): ErrorRequestHandler =>
   (error, request, response, _next) => {
-    // The route's pattern, never the address: that can hold a search or a signed link.
-    const pattern = (request.route as { path?: string } | undefined)?.path;
-    const refusal = toRefusal(ctx.logger, `${request.method} ${pattern}`, error);
+    const refusal = toRefusal(ctx.logger, `${request.method} ${routePattern(request)}`, error);
     if (response.headersSent) return void response.destroy();
     const wait = refusal.details?.retryAfterSeconds;
     if (typeof wait === 'number') response.setHeader('retry-after', wait);
