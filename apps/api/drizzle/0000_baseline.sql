@@ -75,6 +75,23 @@ CREATE TABLE "consents" (
 	"created_at" timestamp (3) with time zone NOT NULL
 );
 --> statement-breakpoint
+CREATE TABLE "coupons" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"business_id" uuid NOT NULL,
+	"title" text NOT NULL,
+	"description" text NOT NULL,
+	"category" text NOT NULL,
+	"price_original" numeric(9, 2),
+	"price_discounted" numeric(9, 2),
+	"link" text,
+	"phone" text,
+	"media_keys" text[] NOT NULL,
+	"words" "tsvector" NOT NULL,
+	"expires_at" date NOT NULL,
+	"state" text NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE "approval_requests" (
 	"session_id" uuid PRIMARY KEY NOT NULL,
 	"user_id" uuid NOT NULL,
@@ -244,6 +261,39 @@ CREATE TABLE "notifications" (
 	"created_at" timestamp (3) with time zone NOT NULL
 );
 --> statement-breakpoint
+CREATE TABLE "comments" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"author_id" uuid NOT NULL,
+	"body" text NOT NULL,
+	"media_keys" text[] NOT NULL,
+	"mod_status" text NOT NULL,
+	"wise_count" integer DEFAULT 0 NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	"post_id" uuid NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "posts" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"author_id" uuid NOT NULL,
+	"body" text NOT NULL,
+	"media_keys" text[] NOT NULL,
+	"mod_status" text NOT NULL,
+	"wise_count" integer DEFAULT 0 NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	"channel" text NOT NULL,
+	"shared_post_id" uuid,
+	"comment_count" integer DEFAULT 0 NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "wise_marks" (
+	"user_id" uuid NOT NULL,
+	"target_type" text NOT NULL,
+	"target_id" uuid NOT NULL,
+	"post_id" uuid NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "wise_marks_user_id_target_id_pk" PRIMARY KEY("user_id","target_id")
+);
+--> statement-breakpoint
 CREATE TABLE "access_log" (
 	"id" uuid PRIMARY KEY NOT NULL,
 	"seq" bigint NOT NULL,
@@ -388,6 +438,7 @@ ALTER TABLE "lanes" ADD CONSTRAINT "lanes_device_id_devices_id_fk" FOREIGN KEY (
 ALTER TABLE "messages" ADD CONSTRAINT "messages_conversation_id_conversations_id_fk" FOREIGN KEY ("conversation_id") REFERENCES "public"."conversations"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "picture_rules" ADD CONSTRAINT "picture_rules_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "consents" ADD CONSTRAINT "consents_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "coupons" ADD CONSTRAINT "coupons_business_id_users_id_fk" FOREIGN KEY ("business_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "approval_requests" ADD CONSTRAINT "approval_requests_session_id_sessions_id_fk" FOREIGN KEY ("session_id") REFERENCES "public"."sessions"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "approval_requests" ADD CONSTRAINT "approval_requests_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "device_lists" ADD CONSTRAINT "device_lists_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
@@ -406,6 +457,11 @@ ALTER TABLE "verdicts" ADD CONSTRAINT "verdicts_user_id_users_id_fk" FOREIGN KEY
 ALTER TABLE "verdicts" ADD CONSTRAINT "verdicts_moderator_id_users_id_fk" FOREIGN KEY ("moderator_id") REFERENCES "public"."users"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "notifications" ADD CONSTRAINT "notifications_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "notifications" ADD CONSTRAINT "notifications_from_id_users_id_fk" FOREIGN KEY ("from_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "comments" ADD CONSTRAINT "comments_author_id_users_id_fk" FOREIGN KEY ("author_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "comments" ADD CONSTRAINT "comments_post_id_posts_id_fk" FOREIGN KEY ("post_id") REFERENCES "public"."posts"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "posts" ADD CONSTRAINT "posts_author_id_users_id_fk" FOREIGN KEY ("author_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "wise_marks" ADD CONSTRAINT "wise_marks_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "wise_marks" ADD CONSTRAINT "wise_marks_post_id_posts_id_fk" FOREIGN KEY ("post_id") REFERENCES "public"."posts"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "correction_requests" ADD CONSTRAINT "correction_requests_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "incident_subjects" ADD CONSTRAINT "incident_subjects_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "incident_subjects" ADD CONSTRAINT "incident_subjects_incident_id_incidents_id_fk" FOREIGN KEY ("incident_id") REFERENCES "public"."incidents"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
@@ -430,6 +486,10 @@ CREATE INDEX "messages_conversation_id_seq_index" ON "messages" USING btree ("co
 CREATE INDEX "messages_media_index" ON "messages" USING btree ("media_id") WHERE "messages"."media_id" is not null;--> statement-breakpoint
 CREATE INDEX "messages_expiry_index" ON "messages" USING btree ("expires_at") WHERE "messages"."expires_at" is not null;--> statement-breakpoint
 CREATE INDEX "consents_user_id_kind_index" ON "consents" USING btree ("user_id","kind");--> statement-breakpoint
+CREATE INDEX "coupons_state_created_at_id_index" ON "coupons" USING btree ("state","created_at","id");--> statement-breakpoint
+CREATE INDEX "coupons_business_id_created_at_id_index" ON "coupons" USING btree ("business_id","created_at","id");--> statement-breakpoint
+CREATE INDEX "coupons_words_index" ON "coupons" USING gin ("words");--> statement-breakpoint
+CREATE INDEX "coupons_media_keys_index" ON "coupons" USING gin ("media_keys");--> statement-breakpoint
 CREATE INDEX "approval_requests_user_id_index" ON "approval_requests" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "devices_user_id_index" ON "devices" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "lessons_series_position_index" ON "lessons" USING btree ("series","position");--> statement-breakpoint
@@ -443,11 +503,19 @@ CREATE INDEX "media_doomed_index" ON "media" USING btree ("id") WHERE "media"."s
 CREATE INDEX "reports_target_id_index" ON "reports" USING btree ("target_id");--> statement-breakpoint
 CREATE INDEX "reports_reporter_id_index" ON "reports" USING btree ("reporter_id");--> statement-breakpoint
 CREATE INDEX "review_cases_author_id_index" ON "review_cases" USING btree ("author_id");--> statement-breakpoint
+CREATE INDEX "review_cases_media_keys_index" ON "review_cases" USING gin ("media_keys");--> statement-breakpoint
 CREATE INDEX "verdicts_user_id_index" ON "verdicts" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "verdicts_moderator_id_index" ON "verdicts" USING btree ("moderator_id");--> statement-breakpoint
 CREATE INDEX "notifications_user_id_created_at_id_index" ON "notifications" USING btree ("user_id","created_at","id");--> statement-breakpoint
 CREATE INDEX "notifications_target_id_index" ON "notifications" USING btree ("target_id");--> statement-breakpoint
 CREATE INDEX "notifications_from_id_index" ON "notifications" USING btree ("from_id");--> statement-breakpoint
+CREATE INDEX "comments_post_id_created_at_id_index" ON "comments" USING btree ("post_id","created_at","id");--> statement-breakpoint
+CREATE INDEX "comments_author_id_index" ON "comments" USING btree ("author_id");--> statement-breakpoint
+CREATE INDEX "comments_media_keys_index" ON "comments" USING gin ("media_keys");--> statement-breakpoint
+CREATE INDEX "posts_channel_created_at_id_index" ON "posts" USING btree ("channel","created_at","id");--> statement-breakpoint
+CREATE INDEX "posts_author_id_created_at_id_index" ON "posts" USING btree ("author_id","created_at","id");--> statement-breakpoint
+CREATE INDEX "posts_media_keys_index" ON "posts" USING gin ("media_keys");--> statement-breakpoint
+CREATE INDEX "wise_marks_post_id_index" ON "wise_marks" USING btree ("post_id");--> statement-breakpoint
 CREATE INDEX "access_log_subject_ids_index" ON "access_log" USING gin ("subject_ids");--> statement-breakpoint
 CREATE INDEX "correction_requests_user_id_index" ON "correction_requests" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "blocks_blocked_id_index" ON "blocks" USING btree ("blocked_id");--> statement-breakpoint
@@ -460,4 +528,6 @@ CREATE INDEX "support_tickets_user_id_index" ON "support_tickets" USING btree ("
 CREATE INDEX "support_tickets_state_created_at_id_index" ON "support_tickets" USING btree ("state","created_at","id");--> statement-breakpoint
 CREATE INDEX "support_tickets_alert_index" ON "support_tickets" USING btree ("alert");--> statement-breakpoint
 CREATE UNIQUE INDEX "support_tickets_one_running" ON "support_tickets" USING btree ("user_id") WHERE not "support_tickets"."emergency" and "support_tickets"."state" <> 'closed';--> statement-breakpoint
-CREATE INDEX "users_name_words_index" ON "users" USING gin ("name_words");
+CREATE INDEX "users_name_words_index" ON "users" USING gin ("name_words");--> statement-breakpoint
+CREATE INDEX "users_avatar_key_index" ON "users" USING btree ("avatar_key");--> statement-breakpoint
+CREATE INDEX "users_pending_avatar_index" ON "users" USING btree (("pending" ->> 'avatarKey'));

@@ -60,6 +60,13 @@ export function createWordFilter({ terms, allowed }: WordList): WordFilter {
   for (const term of terms) add(term, false);
   for (const term of allowed) add(term, true);
 
+  // An allowed word is not a prefix and another word: היא holds no יא.
+  const wholeWords = new Set(allowed.map(readTerm).flatMap((places) => (places.length === 1 ? places.flat() : [])));
+  function stemsOf(word: string): string[] {
+    const stems = withoutPrefixes(word);
+    return stems.slice(0, stems.findIndex((stem) => wholeWords.has(stem)) + 1 || undefined);
+  }
+
   /** The word itself, and if it is a lone letter, each word that it spells with the lone letters after it. */
   function readingsAt(words: string[], start: number): Reading[] {
     const readings: Reading[] = [];
@@ -67,7 +74,7 @@ export function createWordFilter({ terms, allowed }: WordList): WordFilter {
     for (const [offset, word] of words.slice(start, start + LONGEST_SPACED_WORD).entries()) {
       if (offset > 0 && word.length > 1) break;
       spelled += word;
-      const entries = withoutPrefixes(spelled).flatMap((stem) => vocabulary.readingsOf(stem));
+      const entries = stemsOf(spelled).flatMap((stem) => vocabulary.readingsOf(stem));
       for (const entry of entries) readings.push({ entry, end: start + offset + 1 });
       if (word.length > 1) break;
     }

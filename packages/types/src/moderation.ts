@@ -2,6 +2,7 @@ import { isTerm } from '@kosher/rules/word-filter/terms';
 import { z } from 'zod';
 import { noInput, noReply, route, serverEvent } from './contract';
 import { because, byId, id, pageOf, paging, text, timestamp } from './fields';
+import { mediaItem } from './media';
 import { person } from './users';
 
 export const REVIEW_TYPES = [
@@ -47,6 +48,7 @@ export const reviewCase = z.object({
   strikes: z.number(),
   text: z.string(),
   mediaKeys: z.array(z.string()),
+  media: z.array(mediaItem),
   /** Whatever the item's own area needs in order to draw it. */
   details: z.record(z.string(), z.unknown()),
   flaggedWords: z.array(z.string()),

@@ -1,3 +1,11 @@
+import { couponEndpoints } from '../routes/coupons';
+import { couponMedia, couponReview, expireCoupons } from '../services/coupons/coupons.service';
+import { holdsMedia } from '../services/media/claims.service';
+import { reviewable } from '../services/moderation/reviewable';
 import type { Area } from './area';
 
-export const couponsArea: Area = {};
+export const couponsArea: Area = {
+  endpoints: couponEndpoints,
+  jobs: [{ name: 'expire-coupons', cron: '5 0 * * *', run: expireCoupons }],
+  subscriptions: [reviewable('coupon', couponReview), holdsMedia('public', couponMedia)],
+};

@@ -18,7 +18,11 @@ export const reviewCases = pgTable(
     held: boolean().notNull(),
     createdAt: moment().notNull(),
   },
-  (table) => [unique().on(table.targetId, table.targetType), index().on(table.authorId)],
+  (table) => [
+    unique().on(table.targetId, table.targetType),
+    index().on(table.authorId),
+    index().using('gin', table.mediaKeys),
+  ],
 );
 
 export const reports = pgTable(

@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import type { NotificationKind } from '@kosher/types/notifications';
 import { ACCOUNT_TYPES, ROLES, type OwnAccount } from '@kosher/types/users';
+import { sql } from 'drizzle-orm';
 import { boolean, index, jsonb, pgTable, text, uuid } from 'drizzle-orm/pg-core';
 import { moment } from '../columns';
 import { searchWords } from '../word-search';
@@ -33,7 +34,11 @@ export const users = pgTable(
     createdAt: moment().notNull(),
     deletedAt: moment(),
   },
-  (table) => [index().using('gin', table.nameWords)],
+  (table) => [
+    index().using('gin', table.nameWords),
+    index().on(table.avatarKey),
+    index('users_pending_avatar_index').on(sql`(${table.pending} ->> 'avatarKey')`),
+  ],
 );
 
 /** A column that names a user. Its row goes when the user's does. */

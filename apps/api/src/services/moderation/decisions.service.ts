@@ -1,6 +1,5 @@
 import { CodedError } from '@kosher/types/errors';
 import type { DecisionFields } from '@kosher/types/moderation';
-import { profileChanged } from '@kosher/types/profile';
 import { and, eq, gt, inArray, isNull, sql } from 'drizzle-orm';
 import { z } from 'zod';
 import type { Context } from '../../context';
@@ -9,12 +8,12 @@ import { cutPage, readCursor, type PageRequest } from '../../db/paging';
 import { reports, reviewCases, verdicts } from '../../db/schema/moderation';
 import { personColumns, users } from '../../db/schema/users';
 import { transact } from '../../db/transact';
-import { userRoom } from '../../lib/broadcaster';
-import { DAY, fromNow } from '../../lib/clock';
+import { releaseMedia } from '../media/claims.service';
 import { notify } from '../notifications.service';
-import { refreshSockets } from '../sessions.service';
-import { isTarget, lockTarget } from './review.service';
+import { withMedia } from './attached-media';
+import { countOpenReports, isTarget, lockTarget } from './review.service';
 import { reviewableOf } from './reviewable';
+import { suspend } from './suspensions.service';
 
 const EXCERPT_LENGTH = 200;
 const REASONS_SHOWN = 10;
@@ -40,23 +39,9 @@ export async function listCases(ctx: Context, { cursor, limit }: PageRequest) {
     .where(and(isNull(users.deletedAt), cursor ? gt(reviewCases.id, readCursor(z.uuid(), cursor)) : undefined))
     .orderBy(reviewCases.id)
     .limit(limit + 1);
-  return cutPage(
-    rows.map(({ item, ...rest }) => ({ ...item, ...rest })),
-    limit,
-    (row) => row.id,
-  );
-}
-
-/** A shorter suspension never cuts a longer one short. */
-async function suspend(ctx: Context, userId: string, days: number) {
-  const until = fromNow(ctx.clock, days * DAY).toISOString();
-  const [user] = await ctx.db
-    .update(users)
-    .set({ suspendedUntil: sql`greatest(${users.suspendedUntil}, ${until}::timestamptz)` })
-    .where(eq(users.id, userId))
-    .returning({ suspendedUntil: users.suspendedUntil });
-  ctx.broadcaster.emit(userRoom(userId), profileChanged, {});
-  return user?.suspendedUntil;
+  const cases = rows.map(({ item, ...rest }) => ({ ...item, ...rest }));
+  const page = cutPage(cases, limit, (row) => row.id);
+  return { ...page, items: await withMedia(ctx, page.items) };
 }
 
 export const decide = (ctx: Context, moderatorId: string, caseId: string, fields: DecisionFields) =>
@@ -72,9 +57,11 @@ export const decide = (ctx: Context, moderatorId: string, caseId: string, fields
     const { targetType, targetId, authorId } = item;
     if (decision === 'suspend' && authorId === moderatorId) throw new CodedError('NOT_YOURSELF');
 
+    const decided = { ...item, reported: (await countOpenReports(tx, item)) > 0 };
     await tx.db.update(reports).set({ state: 'resolved' }).where(isTarget(reports, item));
     const handlers = await reviewableOf(tx, targetType);
-    await (decision === 'approve' ? handlers.approve?.(tx, item) : handlers.remove?.(tx, item));
+    await (decision === 'approve' ? handlers.approve?.(tx, decided) : handlers.remove?.(tx, decided));
+    await releaseMedia(tx, item.mediaKeys);
 
     // An author who never saw the item wait is not told that someone reported it in vain.
     if (!authorId || (decision === 'approve' && !item.held)) return;
@@ -86,7 +73,6 @@ export const decide = (ctx: Context, moderatorId: string, caseId: string, fields
       createdAt: tx.clock.now(),
     });
     await notify(tx, [authorId], { kind: 'moderation', targetType: 'verdict', targetId: verdict.id });
-    if (decision === 'suspend') refreshSockets(tx, authorId);
   });
 
 export async function readVerdict(ctx: Context, userId: string, id: string) {

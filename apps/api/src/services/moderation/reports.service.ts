@@ -1,6 +1,5 @@
 import { createHmac } from 'node:crypto';
 import { CodedError } from '@kosher/types/errors';
-import { REPORTS_THAT_HIDE } from '@kosher/types/moderation';
 import { and, eq, or } from 'drizzle-orm';
 import type { Context } from '../../context';
 import { newId } from '../../db/columns';
@@ -8,7 +7,7 @@ import { reports, reviewCases } from '../../db/schema/moderation';
 import { transact } from '../../db/transact';
 import { DAY } from '../../lib/clock';
 import type { Actor } from '../gate.service';
-import { caseFor, countOpenReports, isTarget, lockTarget } from './review.service';
+import { caseFor, hiddenByReports, isTarget, lockTarget } from './review.service';
 import { reviewableOf, type ReviewItem, type Target } from './reviewable';
 import { findUnfitWords } from './words.service';
 
@@ -47,7 +46,7 @@ export const fileReport = (ctx: Context, reporter: Reporter, item: ReviewItem, r
       .insert(reviewCases)
       .values(caseFor(tx, item, await findUnfitWords(tx, item.text), false))
       .onConflictDoNothing();
-    if ((await countOpenReports(tx, item)) >= REPORTS_THAT_HIDE) {
+    if (await hiddenByReports(tx, item)) {
       await (await reviewableOf(tx, targetType)).hide?.(tx, item);
     }
     return report;

@@ -1,6 +1,7 @@
 // The way into the queue, for every area. Call these inside the transaction that stores the item.
 import { REPORTS_THAT_HIDE } from '@kosher/types/moderation';
-import { and, countDistinct, eq, inArray, sql } from 'drizzle-orm';
+import { and, countDistinct, eq, inArray, sql, type SQLWrapper } from 'drizzle-orm';
+import type { PgColumn } from 'drizzle-orm/pg-core';
 import type { Context } from '../../context';
 import { newId } from '../../db/columns';
 import { reports, reviewCases } from '../../db/schema/moderation';
@@ -47,20 +48,31 @@ async function replaceCase(ctx: Context, row: ReturnType<typeof caseFor>) {
 export const queueForReview = async (ctx: Context, item: ReviewItem) =>
   replaceCase(ctx, caseFor(ctx, item, await findUnfitWords(ctx, item.text), false));
 
+export const hiddenByReports = async (ctx: Context, target: Target) =>
+  (await countOpenReports(ctx, target)) >= REPORTS_THAT_HIDE;
+
+/** Brings the queue in line with an edit: an item stays there only while it is held or reported. */
+export async function requeue(ctx: Context, item: ReviewItem, held: boolean): Promise<void> {
+  if (!held && (await countOpenReports(ctx, item)) === 0) {
+    await ctx.db.delete(reviewCases).where(isTarget(reviewCases, item));
+  } else await replaceCase(ctx, caseFor(ctx, item, await findUnfitWords(ctx, item.text), held));
+}
+
 /** Clean text is approved at once. Flagged text, media, and an edit of what reports have hidden, wait in the queue. */
 export async function screenForPublishing(ctx: Context, item: ReviewItem): Promise<'approved' | 'pending'> {
-  const flaggedWords = await findUnfitWords(ctx, item.text);
-  const reporters = await countOpenReports(ctx, item);
-  const held = flaggedWords.length > 0 || Boolean(item.mediaKeys?.length) || reporters >= REPORTS_THAT_HIDE;
-  if (held || reporters > 0) await replaceCase(ctx, caseFor(ctx, item, flaggedWords, held));
-  else await ctx.db.delete(reviewCases).where(isTarget(reviewCases, item));
+  const held =
+    Boolean(item.mediaKeys?.length) ||
+    (await findUnfitWords(ctx, item.text)).length > 0 ||
+    (await hiddenByReports(ctx, item));
+  await requeue(ctx, item, held);
   return held ? 'pending' : 'approved';
 }
 
-/** For items that have been deleted. */
-export async function withdrawFromReview(ctx: Context, ...targetIds: string[]): Promise<void> {
-  await ctx.db.delete(reviewCases).where(inArray(reviewCases.targetId, targetIds));
-  await ctx.db.delete(reports).where(inArray(reports.targetId, targetIds));
+/** For an item that is about to be deleted, or for those whose ids a subquery gives. */
+export async function withdrawFromReview(ctx: Context, targets: string | SQLWrapper): Promise<void> {
+  const among = (column: PgColumn) => (typeof targets === 'string' ? eq(column, targets) : inArray(column, targets));
+  await ctx.db.delete(reviewCases).where(among(reviewCases.targetId));
+  await ctx.db.delete(reports).where(among(reports.targetId));
 }
 
 export const hasOpenCase = async (ctx: Context, targetId: string) =>

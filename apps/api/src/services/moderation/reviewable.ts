@@ -18,14 +18,20 @@ export interface Evidence {
 
 export type ReviewItem = Target & Evidence;
 
+export interface DecidedItem extends ReviewItem {
+  /** It was waiting to be shown for the first time. */
+  held: boolean;
+  reported: boolean;
+}
+
 /** How one type of item takes part in moderation. Each runs inside a transaction, and the item may have gone. */
 export interface Reviewable {
   /** The item, or null if this viewer cannot see it. Without this, `POST /reports` refuses the type. */
   find?(ctx: Context, id: string, viewerId: string): Promise<Evidence | null>;
   /** Three accounts have reported it. `approve` undoes this. */
   hide?(ctx: Context, item: ReviewItem): unknown;
-  approve?(ctx: Context, item: ReviewItem): unknown;
-  remove?(ctx: Context, item: ReviewItem): unknown;
+  approve?(ctx: Context, item: DecidedItem): unknown;
+  remove?(ctx: Context, item: DecidedItem): unknown;
 }
 
 const rollCall = new Topic<Map<ReviewType, Reviewable>>();

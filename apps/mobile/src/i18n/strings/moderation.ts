@@ -1,6 +1,89 @@
 import type { moderationErrors } from '@kosher/types/errors/moderation';
 import type { ErrorPhrases, Phrases } from '../phrase';
 
-export const moderation = {} satisfies Phrases;
+export const moderation = {
+  report: ['דיווח', 'Report'],
+  reportWhy: ['מה הבעיה?', 'What is wrong?'],
+  cause_immodest: ['תוכן לא צנוע', 'Immodest content'],
+  cause_abuse: ['פגיעה, הטרדה או איום', 'Abuse, harassment or a threat'],
+  cause_fraud: ['הונאה או דואר זבל', 'Fraud or spam'],
+  cause_other: ['משהו אחר', 'Something else'],
+  reportDetails: ['פרטים נוספים (לא חובה)', 'More details (optional)'],
+  reportPrivate: ['מי שדיווחתם עליו לא יידע מי דיווח.', 'The person is not told who reported.'],
+  sendReport: ['שליחת הדיווח', 'Send report'],
+  reported: ['הדיווח נשלח למפקחים', 'The report was sent to the moderators'],
+  pending: ['ממתין לאישור', 'pending'],
+  removed: ['הוסר', 'removed'],
 
-export const moderationFailures = {} satisfies ErrorPhrases<typeof moderationErrors>;
+  title: ['פיקוח', 'Moderation'],
+  emptyTitle: ['אין פריטים שממתינים לבדיקה', 'Nothing waits for review'],
+  emptyBody: ['מה שנעצר בסינון או דווח יופיע כאן.', 'What the filter holds or users report appears here.'],
+  refresh: ['רענון', 'Refresh'],
+  type_post: ['פוסט', 'Post'],
+  type_comment: ['תגובה', 'Comment'],
+  type_coupon: ['קופון', 'Coupon'],
+  type_user: ['פרופיל', 'Profile'],
+  type_message: ['הודעה בצ׳אט', 'Chat message'],
+  type_chatMedia: ['מדיה בצ׳אט', 'Chat media'],
+  type_live: ['שידור חי', 'Live broadcast'],
+  type_liveComment: ['תגובה בשידור', 'Live comment'],
+  type_lesson: ['שיעור', 'Lesson'],
+  flaggedWords: ['נעצר בסינון: {{words}}', 'Caught by the filter: {{words}}'],
+  hasMedia: ['מדיה לבדיקה', 'Media to review'],
+  reports: ['{{count}} דיווחים', '{{count}} reports'],
+  reports_one: ['דיווח אחד', '1 report'],
+  strikes: ['{{count}} אזהרות קודמות', '{{count}} earlier warnings'],
+  strikes_one: ['אזהרה קודמת אחת', '1 earlier warning'],
+  approve: ['אישור', 'Approve'],
+  remove: ['הסרה', 'Remove'],
+  warn: ['אזהרה', 'Warn user'],
+  suspend: ['השעיה', 'Suspend'],
+  explain_remove: ['הפריט יוסר, והסיבה תישלח למי שכתב אותו.', 'The item is removed, and its author is told why.'],
+  explain_warn: ['הפריט יוסר, ותירשם לחשבון אזהרה.', 'The item is removed, and the account gets a warning.'],
+  explain_suspend: ['הפריט יוסר, והחשבון יושעה.', 'The item is removed, and the account is suspended.'],
+  reason: ['הסיבה', 'Reason'],
+  suspendFor: ['משך ההשעיה', 'Length of the suspension'],
+  days: ['{{count}} ימים', '{{count}} days'],
+  days_one: ['יום אחד', '1 day'],
+
+  words: ['רשימת המילים', 'Word list'],
+  term: ['מילה או צירוף', 'Word or phrase'],
+  termHint: [
+    'ניקוד ואותיות שימוש מזוהים מעצמם. כוכבית בסוף מילה תופסת כל סיומת.',
+    'Niqqud and Hebrew prefixes are matched for you. A star at the end of a word matches any ending.',
+  ],
+  wordKind: ['מה לעשות בה', 'What to do with it'],
+  kind_blocked: ['לעצור', 'Block'],
+  kind_allowed: ['להתיר', 'Allow'],
+  addWord: ['הוספה לרשימה', 'Add to the list'],
+  deleteWord: ['מחיקת {{term}}', 'Delete {{term}}'],
+  noWordsTitle: ['רק הרשימה המובנית פועלת', 'Only the built-in list applies'],
+  noWordsBody: [
+    'הוסיפו מילה שצריך לעצור, או התירו מילה שנעצרה בטעות.',
+    'Add a word to block, or allow one that was caught by mistake.',
+  ],
+
+  verdictTitle: ['החלטת המפקח', 'Moderator’s decision'],
+  verdict_approve: ['התוכן שלכם אושר', 'Your item was approved'],
+  verdict_remove: ['התוכן שלכם הוסר', 'Your item was removed'],
+  verdict_warn: ['התוכן שלכם הוסר, וקיבלתם אזהרה', 'Your item was removed, with a warning'],
+  verdict_suspend: ['התוכן שלכם הוסר, והחשבון הושעה', 'Your item was removed, and your account suspended'],
+  suspendedUntil: ['ההשעיה בתוקף עד {{date}}.', 'The suspension lasts until {{date}}.'],
+  yourText: ['מה שכתבתם', 'What you wrote'],
+  openItem: ['פתיחה', 'Open it'],
+} satisfies Phrases;
+
+export const moderationFailures = {
+  REASON_REQUIRED: ['כתבו את הסיבה, כדי שהכותב יבין.', 'Tell the author why.'],
+  BAD_TERM: [
+    'עד 8 מילים, באותיות ובספרות. לפני כוכבית צריך שתי אותיות לפחות.',
+    'Use up to 8 words of letters and digits, with at least 2 letters before a star.',
+  ],
+  UNFIT_USERNAME: [
+    'שם המשתמש מכיל מילה שאינה מתאימה. בחרו שם אחר.',
+    'This username holds an unfit word. Choose another.',
+  ],
+  ALREADY_REPORTED: ['כבר דיווחתם על הפריט הזה.', 'You have already reported this.'],
+  CASE_CLOSED: ['הפריט טופל, נערך או נמחק בינתיים.', 'This was decided, edited or deleted in the meantime.'],
+  WORD_LIST_FULL: ['הרשימה מלאה. מחקו ממנה מילה תחילה.', 'The list is full. Delete an entry first.'],
+} satisfies ErrorPhrases<typeof moderationErrors>;

@@ -1,0 +1,5 @@
+import type { ReviewCase, ReviewType } from '@kosher/types/moderation';
+import type { ComponentType } from 'react';
+
+/** The types of item that draw their own body in the queue. The others show their text and files. */
+export const caseViews: Partial<Record<ReviewType, ComponentType<{ item: ReviewCase }>>> = {};
