@@ -1,4 +1,3 @@
-import { CodedError } from '@kosher/types/errors';
 import { and, eq, gt, lte } from 'drizzle-orm';
 import type { Context } from '../context';
 import { approvalRequests, devices, freshStarts, vaults } from '../db/schema/keys';

@@ -116,6 +116,24 @@ describe('revoking a device', () => {
   });
 });
 
+it('drops no device that joined while another was drafting a list', async () => {
+  const { member, phone, code } = await firstDevice(server);
+  const [tablet, laptop] = [await signInElsewhere(member, 'Tablet'), await signInElsewhere(member)];
+  await tablet.joinWithCode(code);
+
+  const { api } = phone.client;
+  const { call } = api;
+  api.call = async (route, input) => {
+    if (route.path === keyRoutes.claim.path && laptop.status() === 'needsKeys') {
+      await laptop.joinWithCode(code);
+      await phone.identity.recipientsOf(member.id, { refresh: true });
+    }
+    return call(route, input);
+  };
+  await phone.revokeDevice(tablet.id());
+  expect((await laptop.listDevices()).devices.map(({ name }) => name)).toEqual(['Phone', 'Laptop']);
+});
+
 it('makes room on a full list for whoever has the code, but not for an approval', async () => {
   const { member, phone, code } = await firstDevice(server);
   for (let count = 1; count < MOST_DEVICES; count++) {

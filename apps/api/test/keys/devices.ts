@@ -1,9 +1,13 @@
 import { randomUUID } from 'node:crypto';
+import { rm } from 'node:fs/promises';
 import { bytesToJson, jsonToBytes } from '@kosher/crypto/encoding';
 import { seal, unseal } from '@kosher/crypto/lane';
 import { createClient, memoryTokenStore, type Client } from '@kosher/sdk/client';
 import { createIdentity } from '@kosher/sdk/identity/identity';
 import { activeDeviceId, type VaultReader } from '@kosher/sdk/identity/types';
+import { createTransfers } from '@kosher/sdk/media/transfers';
+import { scratchFolder } from '../support/data-folder';
+import { folderFileStore } from '../support/file-store';
 import { newMember, type Member } from '../support/members';
 
 const running: { stop(): Promise<void> }[] = [];
@@ -24,6 +28,19 @@ export function memoryStore() {
   };
 }
 
+export async function uploadArchive(client: Client) {
+  const folder = await scratchFolder();
+  const transfers = createTransfers(client, folderFileStore(folder));
+  try {
+    const file = await transfers.sealArchive(jsonToBytes([]));
+    await transfers.upload(file);
+    return file.mediaId;
+  } finally {
+    await transfers.stop();
+    await rm(folder, { recursive: true, force: true });
+  }
+}
+
 /** An identity with no chats above it. It notes what it asks of them. */
 export async function startDevice(userId: string, client: Client, name = 'Phone', store = memoryStore()) {
   const restored: VaultReader[] = [];
@@ -36,7 +53,7 @@ export async function startDevice(userId: string, client: Client, name = 'Phone'
     onError: (error) => errors.push(error),
     history: {
       restoreVault: async (vault) => void restored.push(vault),
-      exportHistory: async () => ({ mediaId: randomUUID(), ticket: `history of ${name}` }),
+      exportHistory: async () => ({ mediaId: await uploadArchive(client), ticket: `history of ${name}` }),
       importHistory: async (ticket) => void imported.push(ticket),
     },
   });

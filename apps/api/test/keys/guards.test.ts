@@ -8,7 +8,7 @@ import { deviceLists, devices, keyPackages } from '../../src/db/schema/keys';
 import { historyOf } from '../../src/services/devices.service';
 import { newMember, refusalOf } from '../support/members';
 import { bootServer, type TestServer } from '../support/server';
-import { firstDevice, sealForAll, signInElsewhere, stopDevices } from './devices';
+import { firstDevice, sealForAll, signInElsewhere, stopDevices, uploadArchive } from './devices';
 
 let server: TestServer;
 beforeAll(async () => void (server = await bootServer()));
@@ -41,6 +41,8 @@ describe('the server', () => {
     const [a, b] = await Promise.all([firstDevice(server), firstDevice(server)]);
     const parcel = { deviceId: b.phone.id(), kind: 'history' as const, body: 'x' };
     expect(await refusalOf(a.member.call(keyRoutes.sendParcel, parcel))).toBe('NOT_FOUND');
+    const borrowed = { ...parcel, deviceId: a.phone.id(), mediaId: await uploadArchive(b.member.client) };
+    expect(await refusalOf(a.member.call(keyRoutes.sendParcel, borrowed))).toBe('MEDIA_GONE');
     const signature = sign(intruder, sessionClaim(b.phone.id(), randomId()));
     expect(await refusalOf(a.member.call(keyRoutes.bind, { id: b.phone.id(), signature }))).toBe('NOT_FOUND');
     expect(await refusalOf(a.member.call(keyRoutes.orphanKey, { id: b.phone.id() }))).toBe('NOT_FOUND');

@@ -1,5 +1,6 @@
 import type { Member } from '@kosher/api/test/support/members';
 import { expect, type Page } from '@playwright/test';
+import { connectButton, putOffButton, shownCode, takeCode } from './keys';
 
 export type User = Member & { page: Page } & Awaited<ReturnType<typeof passGates>>;
 
@@ -9,8 +10,14 @@ export async function signIn(page: Page, { username, password }: { username: str
   await page.getByRole('button', { name: /^(Sign in|כניסה)$/ }).click();
 }
 
-/** Goes through whatever stands between an account's first sign-in and Home, or another `arrival`. */
+/**
+ * Goes through whatever stands between sign-in and Home, or another `arrival`.
+ * An account's second browser goes on without chats: `connectWithCode` gives it those.
+ */
 export async function passGates(page: Page, arrival = page.getByRole('tablist')) {
+  await expect(arrival.or(shownCode(page)).or(connectButton(page))).toBeVisible();
+  const recoveryCode = (await shownCode(page).isVisible()) ? await takeCode(page) : '';
+  if (await connectButton(page).isVisible()) await putOffButton(page).click();
   await expect(arrival).toBeVisible();
-  return {};
+  return { recoveryCode };
 }

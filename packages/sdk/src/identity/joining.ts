@@ -41,7 +41,7 @@ export const joinWithCode = (ring: Keyring, code: string) =>
     const contents = { ...history.list, devices };
     const draft = displaced ? await withRotation(ring, own, contents) : { contents, account };
     planRestore(ring, vault);
-    await publish(ring, { ...draft, device: introduction(ring, own) });
+    await publish(ring, history, { ...draft, device: introduction(ring, own) });
   });
 
 export async function requestApproval(ring: Keyring) {
@@ -66,7 +66,8 @@ export async function findApplicant(ring: Keyring, typed: string) {
 
 export const approveDevice = (ring: Keyring, typed: string) =>
   changeList(ring, async () => {
-    const { list } = ring.member().history;
+    const { history } = ring.member();
+    const { list } = history;
     const applicant = await findApplicant(ring, typed);
     if (list.devices.length >= MOST_DEVICES) throw new CodedError('TOO_MANY_DEVICES');
     const { id, key } = applicant;
@@ -76,7 +77,7 @@ export const approveDevice = (ring: Keyring, typed: string) =>
       owedHistory: [...owedHistory, id],
       seenDevices: [...seenDevices, id],
     }));
-    await publish(ring, {
+    await publish(ring, history, {
       contents: { ...list, devices: [...list.devices, { id, key }] },
       account,
       parcels: [{ deviceId: id, kind: 'approval', body }],

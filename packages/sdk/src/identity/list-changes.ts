@@ -1,4 +1,4 @@
-import { signList, type ListContents } from '@kosher/crypto/device-list';
+import { signList, type ListContents, type ListHistory } from '@kosher/crypto/device-list';
 import { makeRecoveryCode, resetProofOf } from '@kosher/crypto/recovery-code';
 import { makeSigningKeys, type SigningKeys } from '@kosher/crypto/signing';
 import { sealVault } from '@kosher/crypto/vault';
@@ -16,8 +16,13 @@ export interface Draft extends Enclosures {
   retiring?: SigningKeys;
 }
 
-export async function publish(ring: Keyring, { contents, account, retiring, ...enclosures }: Draft) {
-  const { client, history, options } = ring;
+/** `history` is what the draft was made from. The pin may have moved since, and the server then refuses the list. */
+export async function publish(
+  ring: Keyring,
+  history: ListHistory | null,
+  { contents, account, retiring, ...enclosures }: Draft,
+) {
+  const { client, options } = ring;
   const list = signList(options.userId, history, { ...contents, issuedAt: client.clock.now() }, account, retiring);
   await client.api.call(keyRoutes.publishList, { ...enclosures, list });
   await ring.directory.extend(options.userId, history?.list.version ?? 0, [list]);
@@ -61,11 +66,12 @@ export async function makeVault(ring: Keyring) {
 
 /** A new account key, vault and code, with this device alone on the list. */
 export async function startIdentity(ring: Keyring) {
+  const { history } = ring;
   const own = await ring.candidate();
   const account = makeSigningKeys();
   const vault = await makeVault(ring);
   await ring.update(({ accountKeys }) => ({ accountKeys: [...accountKeys, account], seenDevices: [own.id] }));
-  await publish(ring, {
+  await publish(ring, history, {
     contents: { devices: [listingOf(own)], vault: vault.listing, keepsHistory: true },
     account,
     device: introduction(ring, own),

@@ -88,7 +88,9 @@ export async function changeList(ring: Keyring, change: (status: KeyStatus) => P
       try {
         return await change(await catchUp(ring));
       } catch (error) {
-        if (!hasCode(error, 'DEVICE_LIST_MOVED') || attempt === ATTEMPTS) throw error;
+        // A revocation meanwhile also shows as a missing device, or as an account key that has yet to arrive.
+        const overtaken = hasCode(error, 'DEVICE_LIST_MOVED', 'NOT_FOUND', 'KEYS_UNREADABLE');
+        if (!overtaken || attempt === ATTEMPTS) throw error;
       }
     }
   });

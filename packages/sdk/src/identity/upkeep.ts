@@ -36,6 +36,7 @@ export const removeDevice = (ring: Keyring, deviceId: string) =>
     const leaving = deviceId === record.id;
     await publish(
       ring,
+      history,
       leaving ? { contents, account: ring.accountKeys() } : await withRotation(ring, record, contents),
     );
   });
@@ -52,16 +53,17 @@ export async function replaceCode(ring: Keyring, password: string) {
       const lane = await openLane(parcelLaneId('history', listing.id), record.keys, listing.key, keyPackage);
       parcels.push({ ...(await wrap(lane, listing.id, 'history', archive.ticket)), mediaId: archive.mediaId });
     }
-    await publish(ring, { ...draft, parcels, vault: seal(draft.account), password });
+    await publish(ring, history, { ...draft, parcels, vault: seal(draft.account), password });
   });
 }
 
 export const setKeepsHistory = (ring: Keyring, keepsHistory: boolean) =>
   changeList(ring, async () => {
-    const { list } = ring.member().history;
+    const { history } = ring.member();
+    const { list } = history;
     if (list.keepsHistory === keepsHistory) return;
     if (keepsHistory) await ring.update(({ owedHistory }) => ({ owedHistory: [...owedHistory, list.vault.id] }));
-    await publish(ring, { contents: { ...list, keepsHistory }, account: ring.accountKeys() });
+    await publish(ring, history, { contents: { ...list, keepsHistory }, account: ring.accountKeys() });
   });
 
 export async function restoreHistory(ring: Keyring, code: string) {

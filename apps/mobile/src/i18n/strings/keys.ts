@@ -8,6 +8,7 @@ export const keys = {
   dismiss: ['הסתרת ההודעה', 'Dismiss'],
   otherPerson: ['הצד השני', 'the other person'],
   unavailableTitle: ['לא הצלחנו לפתוח את הצ׳אטים', 'Your chats could not be opened'],
+  signInAgain: ['כניסה מחדש', 'Sign in again'],
   notNow: ['המשך בלי צ׳אטים בינתיים', 'Continue without chats for now'],
   signOutWarning: [
     'כדי לראות שוב את הצ׳אטים תצטרכו את קוד השחזור, או אישור ממכשיר מחובר אחר.',
@@ -239,8 +240,8 @@ export const keysFailures = {
     'The safety number has changed. Accept the change in the chat to go on sending.',
   ],
   KEYS_UNREADABLE: [
-    'האחסון המאובטח של המכשיר אינו זמין. דבר לא נמחק. נסו שוב, או הפעילו את המכשיר מחדש.',
-    'This device’s secure storage is not answering. Nothing was deleted. Try again, or restart the device.',
+    'האחסון המאובטח של המכשיר אינו זמין. דבר לא נמחק. נסו שוב, ואם זה חוזר, היכנסו לחשבון מחדש עם קוד השחזור.',
+    'This device’s secure storage is not answering. Nothing was deleted. Try again. If it keeps happening, sign in again with your recovery code.',
   ],
   BAD_LOCK_PIN: ['קוד נעילה מכיל 4 עד 12 ספרות.', 'A PIN has 4 to 12 digits.'],
   LOCK_PINS_DIFFER: ['הקודים אינם זהים.', 'The two PINs differ.'],

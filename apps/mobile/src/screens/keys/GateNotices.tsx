@@ -28,12 +28,12 @@ export function SignOutButton({ label }: { label: string }) {
 }
 
 /** The rest of the app needs no keys, so nobody is held at this gate. */
-export function WaysOut({ onLater }: Postponable) {
+export function WaysOut({ onLater, signOutLabel }: Postponable & { signOutLabel?: string }) {
   const { t } = useTranslation();
   return (
     <Stack gap="xs">
       <Button kind="quiet" label={t('keys.notNow')} onPress={onLater} />
-      <SignOutButton label={t('accounts.signOut')} />
+      <SignOutButton label={signOutLabel ?? t('accounts.signOut')} />
     </Stack>
   );
 }
@@ -45,7 +45,7 @@ export function KeysUnavailable({ cause, onLater }: Postponable & { cause: Error
   return (
     <GatePage icon="cloud-offline-outline" title={t('keys.unavailableTitle')} body={causeText(cause)}>
       <Button label={t('common.retry')} busy={retry.isPending} onPress={() => retry.mutate()} />
-      <WaysOut onLater={onLater} />
+      <WaysOut onLater={onLater} signOutLabel={cause === 'KEYS_UNREADABLE' ? t('keys.signInAgain') : undefined} />
     </GatePage>
   );
 }
