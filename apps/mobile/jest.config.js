@@ -6,6 +6,7 @@ const PUBLISHED_UNCOMPILED = [
   '@sentry',
   '@shopify',
   '@noble',
+  '@scure',
   '@reduxjs',
   'immer',
   'react-redux',

@@ -11,6 +11,8 @@ export interface DeviceOptions extends BrowserContextOptions {
   origin?: string;
 }
 
+const firstLines = (trace: string) => trace.split('\n', 5).join('\n');
+
 /** Opens the website in a context of its own. Page errors and requests to other hosts are added to `faults`. */
 export async function openDevice(browser: Browser, serverUrl: string, faults: string[], options: DeviceOptions = {}) {
   const { preferences = {}, origin = serverUrl, ...contextOptions } = options;
@@ -32,11 +34,11 @@ export async function openDevice(browser: Browser, serverUrl: string, faults: st
   };
   context.on('request', (request) => watch(request.url()));
   context.on('page', (page) => page.on('websocket', (socket) => watch(socket.url())));
-  context.on('weberror', (failure) => faults.push(failure.error().stack ?? failure.error().message));
+  context.on('weberror', (failure) => faults.push(firstLines(failure.error().stack ?? failure.error().message)));
   context.on('console', (message) => {
     // React reports an error that a boundary caught to the console alone.
     if (message.type() === 'error' && /Content Security Policy|^\w*Error\b/.test(message.text()))
-      faults.push(message.text());
+      faults.push(firstLines(message.text()));
   });
 
   const page = await context.newPage();

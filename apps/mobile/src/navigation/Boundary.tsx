@@ -14,7 +14,7 @@ export class Boundary extends Component<PropsWithChildren, { failed: boolean }> 
     if (!this.state.failed) return <Suspense fallback={<Waiting />}>{this.props.children}</Suspense>;
     const action = { label: i18n.t('common.retry'), onPress: reloadApp };
     return (
-      <Screen title="">
+      <Screen title={i18n.t('common.appName')}>
         <LockNotice
           icon="alert-circle-outline"
           title={i18n.t('accounts.crashTitle')}

@@ -27,9 +27,12 @@ function CityList({ cityId, onChange }: CityPickerProps) {
     <>
       <View style={styles.inset}>
         <SearchBox label={t('accounts.searchCity')} value={typed} onChangeText={setTyped} />
-        <Note text={t(found.length > 0 ? 'accounts.cityHint' : 'accounts.noSuchCity')} />
       </View>
       <ScrollView role="radiogroup" aria-label={t('accounts.area')} keyboardShouldPersistTaps="handled">
+        <View style={styles.inset}>
+          {' '}
+          <Note text={t(found.length > 0 ? 'accounts.cityHint' : 'accounts.noSuchCity')} />
+        </View>
         {wanted === '' && (
           <RadioRow label={t('accounts.noCity')} selected={cityId === null} onPress={() => onChange(null)} />
         )}

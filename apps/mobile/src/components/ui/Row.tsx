@@ -1,10 +1,13 @@
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { radius, space } from '../../themes/scales';
-import { themedStyles } from '../../themes/theme';
+import { themedStyles, useTheme } from '../../themes/theme';
 import { Icon, type IconName } from './Icon';
 import { Tap, type TapProps } from './Tap';
 import { Text } from './Text';
+
+/** In window width at normal text size. Below it, the words need the icon's room. */
+const NARROWEST_WITH_ICON = 220;
 
 interface RowProps extends Omit<TapProps, 'children'> {
   label: string;
@@ -18,11 +21,13 @@ interface RowProps extends Omit<TapProps, 'children'> {
 
 export function Row({ label, detail, icon, start, end, danger, style, ...props }: RowProps) {
   const styles = useStyles();
+  const { width, fontScale } = useWindowDimensions();
+  const roomy = width / (fontScale * useTheme().textScale) >= NARROWEST_WITH_ICON;
   const chevron = props.onPress && !danger && <Icon name="chevron-forward" size={18} color="muted" />;
   const content = (
     <>
       {start}
-      {icon && <Icon name={icon} color={danger ? 'danger' : 'accent'} />}
+      {icon && roomy && <Icon name={icon} color={danger ? 'danger' : 'accent'} />}
       <View style={styles.words}>
         <Text weight="medium" color={danger ? 'danger' : 'text'}>
           {label}

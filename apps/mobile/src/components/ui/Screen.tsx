@@ -57,7 +57,12 @@ export function Screen({ title, actions, bell, onBack, scroll = true, footer, wi
         )}
         {navigation && <Slot of="underHeader" />}
         {scroll ? (
-          <ScrollView role="main" keyboardShouldPersistTaps="handled" contentContainerStyle={[styles.body, column]}>
+          <ScrollView
+            role="main"
+            tabIndex={0}
+            keyboardShouldPersistTaps="handled"
+            contentContainerStyle={[styles.body, column]}
+          >
             {children}
           </ScrollView>
         ) : (

@@ -50,7 +50,7 @@ export function Sheet({ open, title, onClose, scroll = true, footer, children }:
                 <IconButton kind="quiet" color="muted" icon="close" label={t('common.close')} onPress={onClose} />
               </Inline>
               {scroll ? (
-                <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.body}>
+                <ScrollView tabIndex={0} keyboardShouldPersistTaps="handled" contentContainerStyle={styles.body}>
                   {children}
                 </ScrollView>
               ) : (

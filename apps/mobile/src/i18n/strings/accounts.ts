@@ -133,7 +133,7 @@ export const accounts = {
 
   bell: ['התראות', 'Notifications'],
   bellUnread: ['התראות, {{count}} חדשות', 'Notifications, {{count}} unread'],
-  bellUnread_one: ['התראות, אחת חדשה', 'Notifications, 1 unread'],
+  bellUnread_one: ['התראות, 1 חדשה', 'Notifications, 1 unread'],
   unread: ['חדש', 'New'],
   markAllRead: ['סימון הכול כנקרא', 'Mark all as read'],
   bellPreferences: ['העדפות התראות', 'Notification preferences'],

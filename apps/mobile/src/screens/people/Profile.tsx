@@ -36,7 +36,7 @@ function ProfileBody({ person }: { person: PersonProfile }) {
       <Card>
         <Stack align="center" gap="xs">
           <PersonAvatar person={person} size={88} />
-          <UserText center size="heading" weight="bold">
+          <UserText center size="heading" weight="bold" maxScale={1.5}>
             {person.displayName}
           </UserText>
           <UserText center selectable color="muted">{`@${person.username}`}</UserText>

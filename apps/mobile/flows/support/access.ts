@@ -1,0 +1,27 @@
+import { AxeBuilder } from '@axe-core/playwright';
+import type { Page } from '@playwright/test';
+
+/** Serious and critical axe findings, and text or controls that run off the side of the window. */
+export async function accessFaults(page: Page): Promise<string[]> {
+  const { violations } = await new AxeBuilder({ page })
+    .setLegacyMode()
+    .options({ resultTypes: ['violations'] })
+    .analyze();
+  const findings = violations
+    .filter(({ impact }) => impact === 'serious' || impact === 'critical')
+    .flatMap(({ id, nodes }) =>
+      nodes.map(({ html }) => `${id}: ${html.replace(/ (class|style)="[^"]*"/g, '').slice(0, 160)}`),
+    );
+
+  const spilled = await page.evaluate(() => {
+    const inSideScroller = (part: Element | null): boolean =>
+      part !== null && (getComputedStyle(part).overflowX === 'auto' || inSideScroller(part.parentElement));
+    return [...document.querySelectorAll('div[dir], button, input, textarea')]
+      .filter((part) => {
+        const { left, right, width } = part.getBoundingClientRect();
+        return width > 0 && (left < -1 || right > innerWidth + 1) && !inSideScroller(part);
+      })
+      .map((part) => `off the side: ${part.textContent?.slice(0, 60)}`);
+  });
+  return [...findings, ...spilled];
+}
