@@ -36,7 +36,7 @@ export function later<Module extends Record<Name, ComponentType<never>>, Name ex
     return createElement(Part, props);
   }
   loaders.set(Later, fetchPart);
-  return Later as Module[Name];
+  return Later as unknown as Module[Name];
 }
 
 /** Loads these parts side by side, or all of them. One that fails is tried again when it is shown. */
