@@ -3,7 +3,6 @@ import type { ErrorPhrases, Phrases } from '../phrase';
 
 export const chat = {
   newChat: ['צ׳אט חדש', 'New chat'],
-  newChatSearch: ['חיפוש לפי שם או שם משתמש', 'Search by name or username'],
   noFriendsTitle: ['למי לכתוב?', 'Who would you like to write to?'],
   noFriendsBody: [
     'החברים שלכם יופיעו כאן. אפשר לחפש כל אחד לפי שמו.',
@@ -13,7 +12,6 @@ export const chat = {
   searchHere: ['חיפוש בצ׳אט', 'Search this chat'],
   noMatches: ['לא נמצאו תוצאות', 'Nothing found'],
   noMatchesBody: ['נסו מילה אחרת.', 'Try another word.'],
-  foundMessages: ['הודעות', 'Messages'],
   emptyTitle: ['עדיין אין צ׳אטים', 'No chats yet'],
   emptyBody: [
     'הודעות, קבצים, סרטונים והקלטות עוברים מוצפנים מקצה לקצה.',
@@ -36,10 +34,19 @@ export const chat = {
   write: ['כתיבת הודעה', 'Write a message'],
   messages: ['ההודעות בצ׳אט', 'Messages in this chat'],
   older: ['הודעות קודמות', 'Earlier messages'],
+  newer: ['הודעות מאוחרות יותר', 'Later messages'],
+  firstUnread: ['הודעות חדשות', 'New messages'],
+  noKeys: [
+    'המכשיר הזה עדיין לא חובר לצ׳אטים שלכם. לחצו על ההודעה שבראש המסך כדי לחבר אותו.',
+    'This device is not connected to your chats yet. Press the notice at the top to connect it.',
+  ],
+  reportNote: [
+    'הפיקוח יראה רק את ההודעות שעליהן מדווחים, ולא את שאר הצ׳אט.',
+    'Moderators see only the reported messages, and nothing else of the chat.',
+  ],
+  notNow: ['לא עכשיו', 'Not now'],
   latest: ['מעבר להודעה האחרונה', 'Jump to latest'],
   record: ['הקלטת הודעה קולית', 'Record a voice note'],
-  unstage: ['הסרת {{name}}', 'Remove {{name}}'],
-  dropHere: ['שחררו כאן כדי לצרף', 'Drop here to attach'],
 
   queued: ['ממתינה לשליחה', 'Waiting to send'],
   failed: ['לא נשלחה', 'Not sent'],
@@ -140,13 +147,6 @@ export const chat = {
     'Accept messages from {{name}}? Until then they get no read marks, and their files stay covered.',
   ],
   accept: ['אישור', 'Accept'],
-  block: ['חסימה', 'Block'],
-  blockTitle: ['לחסום את {{name}}?', 'Block {{name}}?'],
-  blockBody: [
-    'לא תקבלו עוד הודעות או שיחות מהחשבון הזה, והוא לא יקבל על כך הודעה.',
-    'You will get no more messages or calls from them. They are not told.',
-  ],
-  unblock: ['ביטול החסימה', 'Unblock'],
   peerPictures_reviewed: [
     'תמונות וסרטונים לנמען הזה נבדקים בידי הפיקוח לפני שהם מוצגים.',
     'A moderator sees pictures and video for this person before they do.',
@@ -198,14 +198,6 @@ export const chat = {
     '{{count}} messages have not been sent, and will be lost.',
   ],
   unsentWarning_one: ['הודעה אחת עדיין לא נשלחה, ותימחק ביציאה.', '1 message has not been sent, and will be lost.'],
-  wipeWarning: [
-    'הצ׳אטים יימחקו מהמכשיר הזה. כדי להחזירם צריך את קוד השחזור או מכשיר מחובר אחר.',
-    'Your chats will be removed from this device. To bring them back you need your recovery code or another signed-in device.',
-  ],
-  needsHttps: [
-    'הצ׳אטים המוצפנים פועלים רק בכתובת מאובטחת (https).',
-    'Encrypted chats work only at a secure (https) address.',
-  ],
 } satisfies Phrases;
 
 export const chatFailures = {

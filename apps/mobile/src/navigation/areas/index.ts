@@ -16,10 +16,10 @@ import { supportArea } from './support';
 /** Gates nest in this order, outermost first, and slots are filled in it. */
 export const areas: AppArea[] = [
   sabbathArea,
+  chatArea,
   keysArea,
   privacyArea,
   mediaArea,
-  chatArea,
   callsArea,
   liveArea,
   postsArea,

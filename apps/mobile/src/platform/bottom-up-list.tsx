@@ -1,0 +1,39 @@
+import { useImperativeHandle, useRef, type ReactElement, type Ref } from 'react';
+import { FlatList } from 'react-native';
+
+export interface BottomUpListProps<Item> {
+  ref: Ref<{ scrollToBottom(): void }>;
+  label: string;
+  /** The first is drawn at the bottom. */
+  items: readonly Item[];
+  renderItem: (item: Item, index: number) => ReactElement;
+  top: ReactElement | null;
+  bottom: ReactElement | null;
+  /** While the list rests at the bottom, what is added there comes into view. */
+  follows: boolean;
+  onNearTop: () => void;
+  onScroll: (fromBottom: number) => void;
+}
+
+export function BottomUpList<Item extends { id: string }>(props: BottomUpListProps<Item>) {
+  const list = useRef<FlatList<Item>>(null);
+  useImperativeHandle(props.ref, () => ({ scrollToBottom: () => list.current?.scrollToOffset({ offset: 0 }) }), []);
+  return (
+    <FlatList
+      ref={list}
+      inverted
+      aria-label={props.label}
+      data={props.items}
+      keyExtractor={(item) => item.id}
+      renderItem={({ item, index }) => props.renderItem(item, index)}
+      ListFooterComponent={props.top}
+      ListHeaderComponent={props.bottom}
+      initialNumToRender={15}
+      maintainVisibleContentPosition={{ minIndexForVisible: 0, autoscrollToTopThreshold: props.follows ? 80 : null }}
+      onEndReached={props.onNearTop}
+      onScroll={({ nativeEvent }) => props.onScroll(nativeEvent.contentOffset.y)}
+      keyboardShouldPersistTaps="handled"
+      keyboardDismissMode="on-drag"
+    />
+  );
+}
