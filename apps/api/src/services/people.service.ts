@@ -13,7 +13,7 @@ import { blockedBy, friendIdsOf, friendshipBetween, noBlockBetween } from './vis
 
 const nameKey = z.tuple([z.string().refine((name) => !name.includes('\0')), z.uuid()]);
 
-async function listPeople(ctx: Context, which: SQL | undefined, { cursor, limit }: PageRequest) {
+export async function listPeople(ctx: Context, which: SQL | undefined, { cursor, limit }: PageRequest) {
   const key = cursor ? readCursor(nameKey, cursor) : undefined;
   const rows = await ctx.db
     .select(personColumns)

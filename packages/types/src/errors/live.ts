@@ -1,1 +1,18 @@
-export const liveErrors = {} as const;
+export const liveErrors = {
+  LIVE_UNFIT_TEXT: [400, 'The title or description holds words that the filter stops.'],
+  LIVE_BAD_TIME: [400, 'Choose a time within the next 90 days.'],
+  LIVE_DURING_REST: [400, 'That time falls in your Sabbath or festival.'],
+  LIVE_BAD_OFFER: [400, 'The body must be an application/sdp offer of Opus audio, with or without VP8 video.'],
+  LIVE_NOT_SHAREABLE: [403, 'A broadcast can be shared only with friends of both you and its host.'],
+  LIVE_BANNED: [403, 'The host has removed you from this broadcast.'],
+  LIVE_MUTED: [403, 'The host has muted you.'],
+  LIVE_COMMENTS_OFF: [403, 'The host has turned comments off.'],
+  LIVE_UNDER_REVIEW: [403, 'This broadcast is hidden until a moderator has reviewed it.'],
+  LIVE_ALREADY_RUNNING: [409, 'You already have a broadcast running.'],
+  LIVE_TOO_MANY_SCHEDULED: [409, 'You have as many webinars scheduled as an account may.'],
+  LIVE_NOT_RUNNING: [409, 'This broadcast is not running.'],
+  LIVE_NOT_JOINED: [409, 'Join the broadcast first.'],
+  LIVE_NO_FEED: [409, 'The host is not sending yet.'],
+  LIVE_SLOW_MODE: [429, 'Slow mode is on. Wait, then comment again.'],
+  LIVE_FULL: [503, 'The server carries as many viewers as it can.'],
+} as const;
