@@ -186,6 +186,100 @@ CREATE TABLE "lessons" (
 	CONSTRAINT "lessons_fingerprint_unique" UNIQUE("fingerprint")
 );
 --> statement-breakpoint
+CREATE TABLE "live_comment_marks" (
+	"comment_id" uuid NOT NULL,
+	"user_id" uuid NOT NULL,
+	CONSTRAINT "live_comment_marks_comment_id_user_id_pk" PRIMARY KEY("comment_id","user_id")
+);
+--> statement-breakpoint
+CREATE TABLE "live_comments" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"live_id" uuid NOT NULL,
+	"author_id" uuid NOT NULL,
+	"client_id" uuid NOT NULL,
+	"body" text NOT NULL,
+	"reply_to_id" uuid,
+	"mod_status" text NOT NULL,
+	"position" integer,
+	"revision" integer DEFAULT 0 NOT NULL,
+	"wise_count" integer DEFAULT 0 NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "live_hearts" (
+	"live_id" uuid NOT NULL,
+	"user_id" uuid NOT NULL,
+	"tally_id" uuid NOT NULL,
+	"total" integer NOT NULL,
+	"previous" integer DEFAULT 0 NOT NULL,
+	CONSTRAINT "live_hearts_live_id_user_id_tally_id_pk" PRIMARY KEY("live_id","user_id","tally_id")
+);
+--> statement-breakpoint
+CREATE TABLE "live_processes" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"seen_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "live_restrictions" (
+	"live_id" uuid NOT NULL,
+	"user_id" uuid NOT NULL,
+	"restriction" text NOT NULL,
+	CONSTRAINT "live_restrictions_live_id_user_id_pk" PRIMARY KEY("live_id","user_id")
+);
+--> statement-breakpoint
+CREATE TABLE "live_seats" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"live_id" uuid NOT NULL,
+	"user_id" uuid NOT NULL,
+	"session_id" uuid NOT NULL,
+	"connection_id" text NOT NULL,
+	"process_id" uuid NOT NULL,
+	"room" text NOT NULL,
+	"role" text NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "live_shares" (
+	"live_id" uuid NOT NULL,
+	"sender_id" uuid NOT NULL,
+	"recipient_id" uuid NOT NULL,
+	CONSTRAINT "live_shares_live_id_sender_id_recipient_id_pk" PRIMARY KEY("live_id","sender_id","recipient_id")
+);
+--> statement-breakpoint
+CREATE TABLE "live_streams" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"live_id" uuid NOT NULL,
+	"session_id" uuid NOT NULL,
+	"seat_id" uuid,
+	"handle" text NOT NULL,
+	"closing" boolean DEFAULT false NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "lives" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"host_id" uuid NOT NULL,
+	"title" text NOT NULL,
+	"description" text DEFAULT '' NOT NULL,
+	"status" text NOT NULL,
+	"scheduled_for" timestamp (3) with time zone,
+	"reminded" boolean DEFAULT false NOT NULL,
+	"started_at" timestamp (3) with time zone,
+	"ended_at" timestamp (3) with time zone,
+	"summary" jsonb,
+	"host_seen_at" timestamp (3) with time zone,
+	"host_away" boolean DEFAULT false NOT NULL,
+	"under_review" boolean DEFAULT false NOT NULL,
+	"feed_id" uuid,
+	"camera" boolean DEFAULT true NOT NULL,
+	"microphone" boolean DEFAULT true NOT NULL,
+	"comments_on" boolean DEFAULT true NOT NULL,
+	"slow_seconds" integer DEFAULT 0 NOT NULL,
+	"pinned_id" uuid,
+	"heart_count" bigint DEFAULT 0 NOT NULL,
+	"peak_viewers" integer DEFAULT 0 NOT NULL,
+	"revision" integer DEFAULT 0 NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE "media" (
 	"id" uuid PRIMARY KEY NOT NULL,
 	"owner_id" uuid,
@@ -450,6 +544,20 @@ ALTER TABLE "identities" ADD CONSTRAINT "identities_user_id_users_id_fk" FOREIGN
 ALTER TABLE "key_packages" ADD CONSTRAINT "key_packages_device_id_devices_id_fk" FOREIGN KEY ("device_id") REFERENCES "public"."devices"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "parcels" ADD CONSTRAINT "parcels_device_id_devices_id_fk" FOREIGN KEY ("device_id") REFERENCES "public"."devices"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "vaults" ADD CONSTRAINT "vaults_id_devices_id_fk" FOREIGN KEY ("id") REFERENCES "public"."devices"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "live_comment_marks" ADD CONSTRAINT "live_comment_marks_comment_id_live_comments_id_fk" FOREIGN KEY ("comment_id") REFERENCES "public"."live_comments"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "live_comment_marks" ADD CONSTRAINT "live_comment_marks_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "live_comments" ADD CONSTRAINT "live_comments_live_id_lives_id_fk" FOREIGN KEY ("live_id") REFERENCES "public"."lives"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "live_comments" ADD CONSTRAINT "live_comments_author_id_users_id_fk" FOREIGN KEY ("author_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "live_hearts" ADD CONSTRAINT "live_hearts_live_id_lives_id_fk" FOREIGN KEY ("live_id") REFERENCES "public"."lives"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "live_hearts" ADD CONSTRAINT "live_hearts_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "live_restrictions" ADD CONSTRAINT "live_restrictions_live_id_lives_id_fk" FOREIGN KEY ("live_id") REFERENCES "public"."lives"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "live_restrictions" ADD CONSTRAINT "live_restrictions_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "live_seats" ADD CONSTRAINT "live_seats_live_id_lives_id_fk" FOREIGN KEY ("live_id") REFERENCES "public"."lives"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "live_seats" ADD CONSTRAINT "live_seats_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "live_shares" ADD CONSTRAINT "live_shares_live_id_lives_id_fk" FOREIGN KEY ("live_id") REFERENCES "public"."lives"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "live_shares" ADD CONSTRAINT "live_shares_sender_id_users_id_fk" FOREIGN KEY ("sender_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "live_shares" ADD CONSTRAINT "live_shares_recipient_id_users_id_fk" FOREIGN KEY ("recipient_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "lives" ADD CONSTRAINT "lives_host_id_users_id_fk" FOREIGN KEY ("host_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "media" ADD CONSTRAINT "media_owner_id_users_id_fk" FOREIGN KEY ("owner_id") REFERENCES "public"."users"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "reports" ADD CONSTRAINT "reports_reporter_id_users_id_fk" FOREIGN KEY ("reporter_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "review_cases" ADD CONSTRAINT "review_cases_author_id_users_id_fk" FOREIGN KEY ("author_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
@@ -498,6 +606,24 @@ CREATE INDEX "lessons_topic_position_index" ON "lessons" USING btree ("topic","p
 CREATE INDEX "lessons_media_key_index" ON "lessons" USING btree ("media_key");--> statement-breakpoint
 CREATE INDEX "lessons_heading_words_index" ON "lessons" USING gin ("heading_words");--> statement-breakpoint
 CREATE INDEX "lessons_all_words_index" ON "lessons" USING gin ("all_words");--> statement-breakpoint
+CREATE INDEX "live_comment_marks_user_id_index" ON "live_comment_marks" USING btree ("user_id");--> statement-breakpoint
+CREATE UNIQUE INDEX "live_comments_author_id_live_id_client_id_index" ON "live_comments" USING btree ("author_id","live_id","client_id");--> statement-breakpoint
+CREATE INDEX "live_comments_live_id_revision_index" ON "live_comments" USING btree ("live_id","revision");--> statement-breakpoint
+CREATE INDEX "live_comments_live_id_position_index" ON "live_comments" USING btree ("live_id","position");--> statement-breakpoint
+CREATE INDEX "live_hearts_user_id_index" ON "live_hearts" USING btree ("user_id");--> statement-breakpoint
+CREATE INDEX "live_restrictions_user_id_index" ON "live_restrictions" USING btree ("user_id");--> statement-breakpoint
+CREATE UNIQUE INDEX "live_seats_connection_id_live_id_index" ON "live_seats" USING btree ("connection_id","live_id");--> statement-breakpoint
+CREATE INDEX "live_seats_live_id_role_user_id_index" ON "live_seats" USING btree ("live_id","role","user_id");--> statement-breakpoint
+CREATE INDEX "live_seats_user_id_index" ON "live_seats" USING btree ("user_id");--> statement-breakpoint
+CREATE INDEX "live_seats_process_id_index" ON "live_seats" USING btree ("process_id");--> statement-breakpoint
+CREATE INDEX "live_shares_sender_id_index" ON "live_shares" USING btree ("sender_id");--> statement-breakpoint
+CREATE INDEX "live_shares_recipient_id_index" ON "live_shares" USING btree ("recipient_id");--> statement-breakpoint
+CREATE INDEX "live_streams_live_id_index" ON "live_streams" USING btree ("live_id");--> statement-breakpoint
+CREATE INDEX "live_streams_seat_id_index" ON "live_streams" USING btree ("seat_id");--> statement-breakpoint
+CREATE INDEX "live_streams_closing_index" ON "live_streams" USING btree ("closing");--> statement-breakpoint
+CREATE UNIQUE INDEX "lives_one_per_host" ON "lives" USING btree ("host_id") WHERE "lives"."status" = 'live';--> statement-breakpoint
+CREATE INDEX "lives_host_id_index" ON "lives" USING btree ("host_id");--> statement-breakpoint
+CREATE INDEX "lives_status_index" ON "lives" USING btree ("status");--> statement-breakpoint
 CREATE INDEX "media_owner_id_index" ON "media" USING btree ("owner_id");--> statement-breakpoint
 CREATE INDEX "media_doomed_index" ON "media" USING btree ("id") WHERE "media"."state" = 'doomed';--> statement-breakpoint
 CREATE INDEX "reports_target_id_index" ON "reports" USING btree ("target_id");--> statement-breakpoint

@@ -38,6 +38,12 @@ export class MediaLink {
     this.connect();
   }
 
+  /** Negotiates afresh, as when there is a track to add. */
+  restart(): void {
+    this.failures = 0;
+    this.retry();
+  }
+
   close(): void {
     clearTimeout(this.patience);
     this.dropPeer();
