@@ -4,7 +4,6 @@ import { whep, whip } from '@kosher/sdk/live/signalling';
 import { liveRoutes } from '@kosher/types/live';
 import { liveEvents } from '@kosher/types/live-room';
 import { peopleRoutes } from '@kosher/types/people';
-import { cleanup } from 'node-datachannel';
 import { afterAll, beforeAll, expect, onTestFinished, test } from 'vitest';
 import { resendRequest, sequenceOf, SOURCE_OF, sourceOf } from '../../src/lib/live/forwarder/rtp';
 import { newMember, refusalOf } from '../support/members';
@@ -15,10 +14,7 @@ import { enter, goLive, newFriend } from './stage';
 
 let server: TestServer;
 beforeAll(async () => void (server = await bootServer()));
-afterAll(async () => {
-  await server.stop();
-  cleanup();
-});
+afterAll(() => server.stop());
 
 function closedAfter<Peer extends { close(): void }>(peer: Peer) {
   onTestFinished(() => peer.close());
@@ -78,11 +74,15 @@ test('a packet lost on the way from the host, or on the way to a viewer, is sent
   relay.on('message', (packet, { port }) => {
     if (port !== route.server) route.viewer = port;
     const isPicture = port === route.server && packet.readUInt8(0) === 0x80 && sourceOf(packet) === SOURCE_OF.video;
-    if (route.dropNext && isPicture && packet.length > 200) Object.assign(route, { dropNext: false, dropped: sequenceOf(packet) });
+    if (route.dropNext && isPicture && packet.length > 200)
+      Object.assign(route, { dropNext: false, dropped: sequenceOf(packet) });
     else relay.send(packet, port === route.server ? route.viewer : route.server, '127.0.0.1');
   });
   const viewer = await watch(true, (answer) =>
-    answer.replace(/(?<=127\.0\.0\.1 )\d+(?= typ)/g, (port) => ((route.server = Number(port)), `${relay.address().port}`)),
+    answer.replace(
+      /(?<=127\.0\.0\.1 )\d+(?= typ)/g,
+      (port) => ((route.server = Number(port)), `${relay.address().port}`),
+    ),
   );
   const has = (sequence: number) => viewer.got.video.some((packet) => sequenceOf(packet) === sequence);
 
@@ -109,7 +109,9 @@ test('a ban, an unfriending, a block and the end each cut the picture', async ()
   const [counts, loyalCount] = [cut.map(({ got }) => got.video.length), loyal.got.video.length];
   await until(() => loyal.got.video.length > loyalCount + 15);
   expect(cut.map(({ got }) => got.video.length)).toEqual(counts);
-  await expect.poll(() => cut.map((viewer) => viewer.outcome()), { timeout: 30_000 }).toEqual(['LIVE_BANNED', 'NOT_FOUND', 'NOT_FOUND']);
+  await expect
+    .poll(() => cut.map((viewer) => viewer.outcome()), { timeout: 30_000 })
+    .toEqual(['LIVE_BANNED', 'NOT_FOUND', 'NOT_FOUND']);
   expect(await refusalOf(packetViewer(whep(banned.client.api, id)))).toBe('LIVE_BANNED');
 
   await host.call(liveRoutes.end, { id });

@@ -1,5 +1,6 @@
 import type { ReviewCase, ReviewType } from '@kosher/types/moderation';
 import type { ComponentType } from 'react';
+import { LiveCase } from '../live/LiveCase';
 
 /** The types of item that draw their own body in the queue. The others show their text and files. */
-export const caseViews: Partial<Record<ReviewType, ComponentType<{ item: ReviewCase }>>> = {};
+export const caseViews: Partial<Record<ReviewType, ComponentType<{ item: ReviewCase }>>> = { live: LiveCase };
