@@ -89,6 +89,7 @@ CREATE TABLE "coupons" (
 	"words" "tsvector" NOT NULL,
 	"expires_at" date NOT NULL,
 	"state" text NOT NULL,
+	"announced_at" timestamp (3) with time zone,
 	"created_at" timestamp (3) with time zone NOT NULL
 );
 --> statement-breakpoint

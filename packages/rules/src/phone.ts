@@ -19,3 +19,9 @@ export function readPhone(typed: string): string | null {
   }
   return parsed.isValid() ? parsed.number : null;
 }
+
+/** A stored number as it is dialled in Israel: 02-623-4567. */
+export function phoneAsDialled(stored: string): string {
+  const parsed = parsePhoneNumber(stored);
+  return (parsed?.country === 'IL' ? parsed.formatNational() : parsed?.formatInternational()) ?? stored;
+}

@@ -70,6 +70,7 @@ const couponFields = z
     across('DISCOUNT_NOT_LOWER', 'priceDiscounted', 'priceOriginal'),
   )
   .refine(({ link, phone }) => link !== null || phone !== null, across('LINK_OR_PHONE_REQUIRED', 'phone', 'link'));
+export type TypedCoupon = z.input<typeof couponFields>;
 export type CouponFields = z.output<typeof couponFields>;
 
 /** Every rule of a coupon, for the editor and the server alike. `today` is the date in Israel. */

@@ -1,9 +1,11 @@
+import { consentRoutes } from '@kosher/types/consents';
 import { couponRoutes } from '@kosher/types/coupons';
 import { moderationRoutes } from '@kosher/types/moderation';
+import { notificationRoutes } from '@kosher/types/notifications';
 import { afterAll, expect, test } from 'vitest';
 import { coupons } from '../../src/db/schema/coupons';
 import { AFTER_SABBATH, SABBATH } from '../support/clock';
-import { newBusiness, newMember, newModerator, refusalOf } from '../support/members';
+import { makeFriends, newBusiness, newMember, newModerator, refusalOf } from '../support/members';
 import { couponInput, decideOn, mayFetch, uploadPicture } from '../support/publishing';
 import { bootServer } from '../support/server';
 
@@ -102,6 +104,24 @@ test('editing does not bring back a coupon that reports have hidden, but lets it
   expect((await edit({ title: 'כותרת אחרת' })).state).toBe('pending');
   await decideOn(moderator, id);
   expect(await refusalOf(buyer.call(moderationRoutes.report, report))).toBe('allowed');
+});
+
+test("a new coupon rings once for the business's friends who consent, until they withdraw", async () => {
+  const [willing, silent] = [await newMember(server), await newMember(server)];
+  for (const friend of [willing, silent]) await makeFriends(friend, shop);
+  for (const { call } of [willing, buyer]) await call(consentRoutes.set, { kind: 'promotions', granted: true });
+  const { id } = await create({ mediaKeys: [await uploadPicture(shop)] });
+  const promoted = async ({ call } = willing) =>
+    (await call(notificationRoutes.list, {})).items
+      .filter(({ kind }) => kind === 'promotion')
+      .map((item) => item.targetId);
+  expect(await promoted()).toEqual([]);
+
+  await decideOn(moderator, id);
+  await shop.call(couponRoutes.edit, { id, ...couponInput(server) });
+  await willing.call(consentRoutes.set, { kind: 'promotions', granted: false });
+  await create();
+  expect(await Promise.all([willing, silent, buyer].map(promoted))).toEqual([[id], [], []]);
 });
 
 test('a coupon ends at midnight in Israel, before the nightly job has run', async () => {

@@ -22,6 +22,8 @@ export const coupons = pgTable(
     words: searchWords().notNull(),
     expiresAt: date().notNull(),
     state: text({ enum: COUPON_STATES }).notNull(),
+    /** When it first became active. */
+    announcedAt: moment(),
     createdAt: moment().notNull(),
   },
   (table) => [

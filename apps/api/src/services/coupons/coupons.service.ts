@@ -11,7 +11,9 @@ import { claimMedia, releaseMedia, type MediaHolder } from '../media/claims.serv
 import { carries, keysHeldIn } from '../moderation/attached-media';
 import { lockTarget, requeue, screenForPublishing, withdrawFromReview } from '../moderation/review.service';
 import type { Evidence, Reviewable } from '../moderation/reviewable';
+import { withdrawNotifications } from '../notifications.service';
 import { readAccount } from '../profile.service';
+import { announceOnce } from './promotions.service';
 import { findCoupon, readCoupon, RUNNING, today } from './listing.service';
 
 function evidenceOf(authorId: string, coupon: Omit<CouponFields, 'state'>): Evidence {
@@ -39,6 +41,7 @@ export const createCoupon = (ctx: Context, actor: Actor, fields: CouponFields) =
     const id = newId();
     const columns = await screen(tx, actor, id, fields);
     await tx.db.insert(coupons).values({ ...columns, id, businessId: actor.userId, createdAt: tx.clock.now() });
+    await announceOnce(tx, id);
     return readCoupon(tx, actor.userId, id);
   });
 
@@ -58,6 +61,7 @@ export const editCoupon = (ctx: Context, actor: Actor, id: string, fields: Coupo
       .set(await screen(tx, actor, id, fields))
       .where(eq(coupons.id, id));
     await releaseMedia(tx, before.mediaKeys);
+    await announceOnce(tx, id);
     return readCoupon(tx, actor.userId, id);
   });
 
@@ -82,6 +86,7 @@ export const deleteCoupon = (ctx: Context, businessId: string, id: string) =>
     const { mediaKeys } = await lockOwn(tx, businessId, id);
     await withdrawFromReview(tx, id);
     await tx.db.delete(coupons).where(eq(coupons.id, id));
+    await withdrawNotifications(tx, { targetId: id });
     await releaseMedia(tx, mediaKeys);
   });
 
@@ -97,9 +102,14 @@ export const couponReview: Reviewable = {
     return coupon ? evidenceOf(coupon.businessId, coupon) : null;
   },
   hide: (ctx, { targetId }) => move(ctx, targetId, 'active', 'pending'),
-  approve: (ctx, { targetId }) => move(ctx, targetId, 'pending', 'active'),
-  remove: (ctx, { targetId }) =>
-    ctx.db.update(coupons).set({ state: 'removed', mediaKeys: [] }).where(eq(coupons.id, targetId)),
+  async approve(ctx, { targetId }) {
+    await move(ctx, targetId, 'pending', 'active');
+    await announceOnce(ctx, targetId);
+  },
+  async remove(ctx, { targetId }) {
+    await ctx.db.update(coupons).set({ state: 'removed', mediaKeys: [] }).where(eq(coupons.id, targetId));
+    await withdrawNotifications(ctx, { targetId });
+  },
 };
 
 export const couponMedia: MediaHolder = {

@@ -158,6 +158,7 @@ export const bellKinds = {
   wise: ['סימון ״חכם״', 'Marked wise'],
   friendRequest: ['בקשת חברות', 'Friend request'],
   friendAccepted: ['בקשת החברות אושרה', 'Friend request accepted'],
+  promotion: ['פרסומת: קופון חדש', 'Advertisement: a new coupon'],
   moderation: ['הודעה מהמפקחים', 'From the moderators'],
   support: ['הודעה מהתמיכה', 'From support'],
   privacy: ['הודעה בענייני פרטיות', 'About your privacy'],

@@ -16,6 +16,7 @@ export const moderation = {
   removed: ['הוסר', 'removed'],
 
   title: ['פיקוח', 'Moderation'],
+  queue: ['ממתינים לבדיקה', 'Waiting for review'],
   emptyTitle: ['אין פריטים שממתינים לבדיקה', 'Nothing waits for review'],
   emptyBody: ['מה שנעצר בסינון או דווח יופיע כאן.', 'What the filter holds or users report appears here.'],
   refresh: ['רענון', 'Refresh'],

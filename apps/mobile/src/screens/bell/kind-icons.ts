@@ -11,6 +11,7 @@ export const KIND_ICONS: Record<NotificationKind, IconName> = {
   wise: 'bulb-outline',
   friendRequest: 'person-add-outline',
   friendAccepted: 'people-outline',
+  promotion: 'pricetag-outline',
   moderation: 'shield-outline',
   support: 'help-buoy-outline',
   privacy: 'lock-closed-outline',
