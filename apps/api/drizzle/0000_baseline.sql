@@ -180,6 +180,7 @@ CREATE TABLE "lessons" (
 	"text" text NOT NULL,
 	"credit" text NOT NULL,
 	"fingerprint" text NOT NULL,
+	"hidden" boolean DEFAULT false NOT NULL,
 	"heading_words" "tsvector" NOT NULL,
 	"all_words" "tsvector" NOT NULL,
 	"published_at" timestamp (3) with time zone NOT NULL,

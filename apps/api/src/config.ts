@@ -29,7 +29,6 @@ const settings = z.object({
   REDIS_URL: optionalText,
   S3_URL: webAddress.optional(),
   MEDIAMTX_URL: webAddress.optional(),
-  MEDIAMTX_API_URL: webAddress.optional(),
   LIVE_UDP_PORT: port.optional(),
   LIVE_PUBLIC_ADDRESS: optionalText,
   TURN_URL: optionalText,

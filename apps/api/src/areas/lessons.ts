@@ -1,9 +1,10 @@
 import { lessonEndpoints } from '../routes/lessons';
-import { lessonHolder } from '../services/lessons/library.service';
+import { lessonHolder, lessonReview } from '../services/lessons/library.service';
 import { holdsMedia } from '../services/media/claims.service';
+import { reviewable } from '../services/moderation/reviewable';
 import type { Area } from './area';
 
 export const lessonsArea: Area = {
   endpoints: lessonEndpoints,
-  subscriptions: [holdsMedia('library', lessonHolder)],
+  subscriptions: [holdsMedia('library', lessonHolder), reviewable('lesson', lessonReview)],
 };

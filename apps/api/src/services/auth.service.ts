@@ -6,6 +6,7 @@ import { users } from '../db/schema/users';
 import { transact } from '../db/transact';
 import { hashPassword, passwordMatches } from '../lib/passwords';
 import { recordConsent, requireCurrentNotice } from './consents.service';
+import { findUnfitWords } from './moderation/words.service';
 import { startSession } from './sessions.service';
 
 interface Credentials {
@@ -23,6 +24,7 @@ export async function signUp(
   { username, password, noticeVersion }: Credentials & { noticeVersion: string },
 ) {
   requireCurrentNotice(noticeVersion);
+  if ((await findUnfitWords(ctx, username)).length > 0) throw new CodedError('UNFIT_USERNAME');
   const passwordHash = await hashPassword(password);
   const shownName = username.replace(/[\s\p{Cf}]/gu, '');
   return transact(ctx, async (tx) => {

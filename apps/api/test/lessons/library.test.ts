@@ -3,6 +3,7 @@ import { bytesSource } from '@kosher/sdk/media/sources';
 import { createTransfers } from '@kosher/sdk/media/transfers';
 import { lessonRoutes } from '@kosher/types/lessons';
 import { mediaRoutes } from '@kosher/types/media';
+import { moderationRoutes } from '@kosher/types/moderation';
 import { afterAll, expect, test } from 'vitest';
 import { folderFileStore } from '../support/file-store';
 import { fixture } from '../support/fixtures';
@@ -55,4 +56,18 @@ test('a lesson needs content, and is not added twice', async () => {
   expect(await refusalOf(add({ title: 'ריק' }))).toBe('LESSON_NEEDS_CONTENT');
   await add({ title: 'פעם', text: 'אחת' });
   expect(await refusalOf(add({ title: 'פעם', text: 'אחת' }))).toBe('LESSON_EXISTS');
+});
+
+test('reports from three accounts hide a lesson until a moderator approves it', async () => {
+  const { id } = await add({ title: 'מדווח', text: 'תוכן' });
+  for (const member of [reader, await newMember(server), await newMember(server)]) {
+    await member.call(moderationRoutes.report, { targetType: 'lesson', targetId: id, reason: 'a reason' });
+  }
+  expect([await titles({ q: 'מדווח' }), await refusalOf(reader.call(lessonRoutes.read, { id }))]).toEqual([
+    [],
+    'NOT_FOUND',
+  ]);
+  const [waiting] = (await editor.call(moderationRoutes.queue, {})).items;
+  await editor.call(moderationRoutes.decide, { id: waiting.id, decision: 'approve' });
+  expect(await titles({ q: 'מדווח' })).toEqual(['מדווח']);
 });

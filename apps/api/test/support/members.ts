@@ -14,7 +14,8 @@ export const PASSWORD = 'a long enough password';
 
 /** A signed-up account with a profile, on the sdk that the app uses. `profile` is the input of PATCH /me. */
 export async function newMember(server: { url: string }, profile: Record<string, unknown> = {}) {
-  const username = `user${randomBytes(5).toString('hex')}`;
+  // These letters spell no word, so the filter never flags a name by chance.
+  const username = `user${[...randomBytes(12)].map((byte) => 'qzvwjh'[byte % 6]).join('')}`;
   const client = createClient(server.url, memoryTokenStore());
   await client.auth.signUp({ username, password: PASSWORD, noticeVersion: NOTICE_VERSION, ageDeclared: true });
   if (profile.sabbathObserving) await client.api.call(consentRoutes.set, { kind: 'sabbath', granted: true });

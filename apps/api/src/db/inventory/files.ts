@@ -46,6 +46,7 @@ export const fileHoldings = [
         'text',
         'credit',
         'fingerprint',
+        'hidden',
         'headingWords',
         'allWords',
         'publishedAt',

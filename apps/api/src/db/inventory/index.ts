@@ -1,7 +1,10 @@
 import { accountHoldings, complianceHoldings } from './accounts';
 import { callHoldings } from './calls';
+import { chatHoldings } from './chats';
 import { fileHoldings } from './files';
 import { keyHoldings } from './keys';
+import { liveHoldings } from './live';
+import { publishedHoldings } from './published';
 import { supervisionHoldings } from './supervision';
 
 /**
@@ -12,7 +15,10 @@ export const inventory = [
   ...accountHoldings,
   ...fileHoldings,
   ...keyHoldings,
+  ...chatHoldings,
   ...callHoldings,
+  ...liveHoldings,
+  ...publishedHoldings,
   ...supervisionHoldings,
   ...complianceHoldings,
 ];

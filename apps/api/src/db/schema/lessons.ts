@@ -1,5 +1,5 @@
 import { LESSON_MEDIA_TYPES } from '@kosher/types/lessons';
-import { index, integer, pgTable, text, uuid } from 'drizzle-orm/pg-core';
+import { boolean, index, integer, pgTable, text, uuid } from 'drizzle-orm/pg-core';
 import { moment, primaryId } from '../columns';
 import { searchWords } from '../word-search';
 
@@ -20,6 +20,8 @@ export const lessons = pgTable(
     credit: text().notNull(),
     /** Of the lesson as it first arrived, so that importing again neither doubles it nor undoes an edit. */
     fingerprint: text().notNull().unique(),
+    /** Three accounts have reported it, and no moderator has decided. */
+    hidden: boolean().notNull().default(false),
     headingWords: searchWords().notNull(),
     allWords: searchWords().notNull(),
     publishedAt: moment().notNull(),

@@ -34,7 +34,7 @@ export async function listLessons(ctx: Context, query: Query) {
     const found = await ctx.db
       .select(summaryColumns)
       .from(lessons)
-      .where(and(onShelf, tiers[tier], rest))
+      .where(and(not(lessons.hidden), onShelf, tiers[tier], rest))
       .orderBy((inOrder ? asc : desc)(position))
       .limit(limit + 1);
     rows.push(...found.map((row) => ({ ...row, tier })));
@@ -53,7 +53,7 @@ export async function listShelves(ctx: Context, { by, cursor, limit }: PageReque
   return cutPage(rows, limit, (last) => last.id);
 }
 
-export async function readLesson(ctx: Context, lessonId: string) {
+export async function readLesson(ctx: Context, lessonId: string, { evenHidden = true } = {}) {
   const [found] = await ctx.db
     .select({
       ...summaryColumns,
@@ -63,7 +63,7 @@ export async function readLesson(ctx: Context, lessonId: string) {
     })
     .from(lessons)
     .leftJoin(media, eq(media.id, mediaKey))
-    .where(eq(id, lessonId));
+    .where(and(eq(id, lessonId), evenHidden ? undefined : not(lessons.hidden)));
   if (!found) throw new CodedError('NOT_FOUND');
   return found;
 }

@@ -1,5 +1,5 @@
 import { createHash } from 'node:crypto';
-import { CodedError } from '@kosher/types/errors';
+import { CodedError, hasCode } from '@kosher/types/errors';
 import type { LessonFields } from '@kosher/types/lessons';
 import type { MediaItem } from '@kosher/types/media';
 import { eq, inArray } from 'drizzle-orm';
@@ -8,6 +8,7 @@ import { lessons } from '../../db/schema/lessons';
 import { transact } from '../../db/transact';
 import { searchWordsOf } from '../../db/word-search';
 import { claimMedia, releaseMedia, type MediaHolder } from '../media/claims.service';
+import type { Reviewable } from '../moderation/reviewable';
 import { readLesson } from './browse.service';
 
 /** `content` stands for the text or the file. Spacing does not count, since spreadsheets change it. */
@@ -76,4 +77,25 @@ async function keysInLibrary(ctx: Context, keys: string[]) {
 export const lessonHolder: MediaHolder = {
   held: keysInLibrary,
   mayRead: async (ctx, _viewer, key) => (await keysInLibrary(ctx, [key])).length > 0,
+};
+
+const EXCERPT_LENGTH = 2_000;
+const unlessGone = (error: unknown) => (hasCode(error, 'NOT_FOUND') ? null : Promise.reject(error as Error));
+
+const setHidden = (ctx: Context, id: string, hidden: boolean) =>
+  ctx.db.update(lessons).set({ hidden }).where(eq(lessons.id, id));
+
+export const lessonReview: Reviewable = {
+  find: (ctx, id) =>
+    readLesson(ctx, id, { evenHidden: false }).then(
+      ({ title, text, mediaKey }) => ({
+        authorId: null,
+        text: `${title}\n${text.slice(0, EXCERPT_LENGTH)}`,
+        mediaKeys: mediaKey ? [mediaKey] : [],
+      }),
+      unlessGone,
+    ),
+  hide: (ctx, { targetId }) => setHidden(ctx, targetId, true),
+  approve: (ctx, { targetId }) => setHidden(ctx, targetId, false),
+  remove: (ctx, { targetId }) => removeLesson(ctx, targetId).catch(unlessGone),
 };

@@ -17,6 +17,7 @@ export const lessons = {
   noneSaved: ['שמרו שיעור, והוא ייפתח גם בלי חיבור.', 'Save a lesson, and it opens with no connection too.'],
   lesson: ['שיעור', 'Lesson'],
   save: ['שמירה לשימוש בלי חיבור', 'Save for offline'],
+  report: ['דיווח על השיעור', 'Report this lesson'],
   saving: ['השיעור נשמר', 'Saving the lesson'],
   unsave: ['שמור במכשיר · הסרה', 'Saved offline · Remove'],
   unplayable: ['אי אפשר לפתוח את הקובץ במכשיר הזה.', 'This device could not open the file.'],

@@ -1,4 +1,5 @@
 import type { Lesson } from '@kosher/types/lessons';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FlatList, StyleSheet } from 'react-native';
 import { lessonDetails } from '../../components/lessons/LessonRow';
@@ -11,17 +12,21 @@ import { useAppNavigation, type ScreenProps } from '../../destinations';
 import { useAccount } from '../../hooks/account';
 import { useLesson, useSaving } from '../../hooks/lessons/saved-lessons';
 import { space } from '../../themes/scales';
+import { ReportItem } from '../moderation/ReportItem';
 import { LessonPlayer } from './Players';
 
 function OpenLesson({ lesson }: { lesson: Lesson }) {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
   const saving = useSaving(lesson);
+  const [reporting, setReporting] = useState(false);
   const { file, text, credit } = lesson;
 
   const actions = (
     <>
-      {useAccount().role === 'moderator' && (
+      {useAccount().role !== 'moderator' ? (
+        <IconButton icon="flag-outline" label={t('lessons.report')} onPress={() => setReporting(true)} />
+      ) : (
         <IconButton
           icon="create-outline"
           label={t('lessons.edit')}
@@ -57,6 +62,9 @@ function OpenLesson({ lesson }: { lesson: Lesson }) {
       actions={actions}
       scroll={lesson.mediaType === 'audio' || lesson.mediaType === 'video'}
     >
+      {reporting && (
+        <ReportItem target={{ targetType: 'lesson', targetId: lesson.id }} onClose={() => setReporting(false)} />
+      )}
       {file ? (
         <Stack grow style={lesson.mediaType === 'pdf' && styles.page}>
           {heading}
