@@ -3,6 +3,7 @@ import { mkdir, open, rename, rm } from 'node:fs/promises';
 import { dirname, join } from 'node:path';
 import type { Readable } from 'node:stream';
 import { resource } from './resources';
+import { s3Store } from './s3-store';
 
 /** Both ends are included, as in HTTP. */
 export interface ByteRange {
@@ -40,6 +41,8 @@ function folderStore(root: string): MediaStore {
   };
 }
 
-export const mediaStoreOf = resource((ctx): MediaStore => folderStore(join(ctx.config.DATA_DIR, 'media')));
+export const mediaStoreOf = resource(({ config }) =>
+  config.S3_URL ? s3Store(config.S3_URL) : folderStore(join(config.DATA_DIR, 'media')),
+);
 
 export const thumbnailName = (key: string) => `${key}.small`;

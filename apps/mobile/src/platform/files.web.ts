@@ -20,6 +20,17 @@ async function namesIn(folder: FileSystemDirectoryHandle): Promise<string[]> {
   return names;
 }
 
+/** Chromium collects the buffers of its own APIs late, by the hundred megabytes. Posted to nobody, they go at once. */
+function discard(buffers: Uint8Array[]) {
+  const { port1, port2 } = new MessageChannel();
+  port2.close();
+  port1.postMessage(
+    null,
+    buffers.map(({ buffer }) => buffer),
+  );
+  port1.close();
+}
+
 /**
  * The origin's private file system. Appending to a file there copies all of it first, so each file is a folder of
  * parts, named by their offsets. A part appears whole or not at all, and no tab holds a lock.
@@ -60,6 +71,7 @@ export function fileStoreFor(userId: string): FileStore {
 
   return {
     chunksPerPart: 16,
+    discard,
     sizeOf,
     read: (name, offset, length) =>
       rangeOf(name, offset, length)

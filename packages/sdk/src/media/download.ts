@@ -1,7 +1,7 @@
 import { CodedError, hasCode } from '@kosher/types/errors';
 import { mediaRoutes, type MediaLink } from '@kosher/types/media';
 import type { Client } from '../client';
-import { discard, eachPart, hashChunks, partsOf, type Part, type Run, type Workbench } from './parts';
+import { eachPart, hashChunks, partsOf, type Part, type Run, type Workbench } from './parts';
 import { sendPart } from './send-part';
 import type { Bytes } from './types';
 
@@ -62,6 +62,6 @@ export async function downloadInParts(bench: Workbench, incoming: Incoming, { si
       throw new CodedError('DOWNLOAD_DAMAGED');
     }
     if (offset >= resumeAt) await store.write(name, offset, bytes);
-    discard(bytes);
+    store.discard?.([bytes]);
   });
 }

@@ -58,19 +58,14 @@ export async function eachPart<Value>(
 export const hashChunks = (primitives: Primitives, bytes: Uint8Array, chunkBytes: number) =>
   Promise.all(splitIntoChunks(bytes, chunkBytes).map((chunk) => primitives.hash(chunk)));
 
-/** Frees a buffer at once where the engine can. The collector would let dozens of parts pile up first. */
-export function discard(bytes: Uint8Array): void {
-  (bytes.buffer as { transfer?: (length: number) => unknown }).transfer?.(0);
-}
-
-/** Joins the chunks, and frees them. */
-export function joinChunks(chunks: Uint8Array[]): Bytes {
+/** Joins the chunks, and discards them. */
+export function joinChunks(store: FileStore, chunks: Uint8Array[]): Bytes {
   const joined = new Uint8Array(chunks.reduce((length, chunk) => length + chunk.length, 0));
   let offset = 0;
   for (const chunk of chunks) {
     joined.set(chunk, offset);
     offset += chunk.length;
-    discard(chunk);
   }
+  store.discard?.(chunks);
   return joined;
 }

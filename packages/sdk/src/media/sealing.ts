@@ -13,7 +13,7 @@ import type { SealedFile } from '@kosher/types/attachments';
 import { CodedError } from '@kosher/types/errors';
 import { checkSize, type StoredKind } from '@kosher/types/media-limits';
 import { sealedName, unsentMark } from './names';
-import { discard, eachPart, hashChunks, joinChunks, partsOf, type Run, type Workbench } from './parts';
+import { eachPart, hashChunks, joinChunks, partsOf, type Run, type Workbench } from './parts';
 import type { Bytes, ByteSink, ByteSource } from './types';
 
 /** Gives a file's content to `sink` in order, a whole part at a time. */
@@ -31,7 +31,7 @@ export const readSource =
         if (bytes?.length !== length) throw new CodedError('MEDIA_UNREADABLE');
         return bytes;
       },
-      (bytes) => sink(bytes).then(() => discard(bytes)),
+      (bytes) => sink(bytes).then(() => store.discard?.([bytes])),
     );
 
 export async function sealInto(
@@ -52,10 +52,10 @@ export async function sealInto(
     await produce(async (plain) => {
       const first = hashes.length;
       const chunks = splitIntoChunks(plain, CHUNK_BYTES);
-      const sealed = joinChunks(await Promise.all(chunks.map((chunk, at) => cipher.seal(first + at, chunk))));
+      const sealed = joinChunks(store, await Promise.all(chunks.map((chunk, at) => cipher.seal(first + at, chunk))));
       hashes.push(...(await hashChunks(primitives, sealed, SEALED_CHUNK_BYTES)));
       await store.write(name, first * SEALED_CHUNK_BYTES, sealed);
-      discard(sealed);
+      store.discard?.([sealed]);
       report(Math.min(1, (hashes.length * CHUNK_BYTES) / size));
     });
   } catch (error) {
@@ -88,12 +88,12 @@ export async function openFrom(bench: Workbench, file: SealedFile, sink: ByteSin
         hashChunks(primitives, sealed, SEALED_CHUNK_BYTES),
       ]);
       hashes.push(...partHashes);
-      discard(sealed);
-      return joinChunks(chunks);
+      store.discard?.([sealed]);
+      return joinChunks(store, chunks);
     },
     async (plain) => {
       await sink(plain);
-      discard(plain);
+      store.discard?.([plain]);
     },
   );
   if (fileDigest(key, file.size, hashes) !== file.digest) damaged();

@@ -25,6 +25,8 @@ export interface FileStore {
   write(name: string, offset: number, bytes: Bytes): Promise<void>;
   remove(name: string): Promise<void>;
   list(): Promise<{ name: string; size: number }[]>;
+  /** Frees buffers that are no longer needed, where the collector would let them pile up. */
+  discard?(buffers: Uint8Array[]): void;
 }
 
 export interface TransferOptions {

@@ -1,12 +1,12 @@
 import { CodedError } from '@kosher/types/errors';
-import { checkVideoLength } from '@kosher/types/media-limits';
+import { checkVideoLength, type MediaScope } from '@kosher/types/media-limits';
 import { useVideoPlayer } from 'expo-video';
 import { useEffect, useEffectEvent, useState } from 'react';
 import type { Openable } from './openable';
 import { silenceSounds } from './sound-player';
 
 /** Plays at once. When a signed URL has expired, it carries on from the same place with a new one. */
-export function useVideo(file: Openable, firstUri: string) {
+export function useVideo(file: Pick<Openable, 'show'>, firstUri: string, scope: MediaScope = 'chat') {
   const [error, setError] = useState<unknown>();
   const player = useVideoPlayer(firstUri, (made) => void (made.timeUpdateEventInterval = 0.25));
   const show = useEffectEvent(file.show);
@@ -29,14 +29,14 @@ export function useVideo(file: Openable, firstUri: string) {
         // The server never saw a chat's video, and its stated length is only the sender's word.
         if (status !== 'readyToPlay' || uri.startsWith('http')) return;
         Promise.resolve(player.duration)
-          .then((seconds) => checkVideoLength(seconds, 'chat'))
+          .then((seconds) => checkVideoLength(seconds, scope))
           .catch((tooLong: unknown) => (player.pause(), setError(tooLong)));
       }),
     ];
     silenceSounds();
     player.play();
     return () => listeners.forEach((listener) => listener.remove());
-  }, [player, firstUri]);
+  }, [player, firstUri, scope]);
 
   return { player, error };
 }
