@@ -118,6 +118,18 @@ export const createMessenger: CreateMessenger = (client, options) => {
       },
     ));
 
+  async function stop() {
+    for (const unsubscribe of subscriptions) unsubscribe();
+    await Promise.all([shop.stop(), identity.stop()]);
+    await ledger.idle();
+    shelf.close();
+  }
+
+  function stopForAnotherAccount() {
+    const auth = client.auth.state.get();
+    if (auth.status === 'signedIn' && auth.userId !== userId) void stop();
+  }
+
   const writing = writingActions(shop);
   const actions: ChatActions = {
     ...writing,
@@ -143,15 +155,11 @@ export const createMessenger: CreateMessenger = (client, options) => {
         () => false,
       );
       if (shop.signal.aborted) return;
-      if (readable) subscriptions = follow(shop, inbox, outbox, feed);
+      subscriptions = [client.auth.state.subscribe(stopForAnotherAccount)];
+      if (readable) subscriptions.push(...follow(shop, inbox, outbox, feed));
       watchExpiry(shop);
       await identity.start();
     },
-    async stop() {
-      for (const unsubscribe of subscriptions) unsubscribe();
-      await Promise.all([shop.stop(), identity.stop()]);
-      await ledger.idle();
-      shelf.close();
-    },
+    stop,
   };
 };

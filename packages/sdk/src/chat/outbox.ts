@@ -212,7 +212,12 @@ export class Outbox {
   private noteFailure(id: string, error: unknown) {
     return this.amend(id, async (edit, entry) => {
       if (!isFinal(error)) {
-        if (isWorthShowing(error) && entry.error !== error.code) edit.keep({ ...entry, error: error.code });
+        if (!isWorthShowing(error)) return;
+        // An upload holds up only itself. Anything else, even a receipt, holds up every message behind it.
+        const uploading = this.uploads.get(id) === 'running';
+        for (const held of uploading ? [entry] : this.shop.ledger.queuedFor(entry.peerId)) {
+          if (!held.failed && held.error !== error.code) edit.keep({ ...held, error: error.code });
+        }
         return;
       }
       if (isQueuedMessage(entry)) return edit.keep({ ...entry, sealed: undefined, failed: true, error: codeOf(error) });

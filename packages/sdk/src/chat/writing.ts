@@ -21,11 +21,12 @@ function checkOpen({ closed, blocked }: Head) {
   if (blocked) throw new CodedError('PEER_BLOCKED');
 }
 
-/** It may be on the server already, with the answer lost. If it is not, the retraction is refused and dropped. */
 export function cancelQueued(edit: Edit, entry: QueuedMessage) {
   edit.drop(entry);
   const file = attachmentOf(entry.note.content);
   if (file) edit.chat(entry.peerId).droppedFiles.push(file.mediaId);
+  // It may be on the server already, with the answer lost. If it is not, the retraction is refused and dropped.
+  if (!entry.sealed && !entry.failed) return;
   edit.enqueue({
     id: randomId(),
     peerId: entry.peerId,

@@ -1,0 +1,3 @@
+import { testSeedsFrom } from './long-run';
+
+testSeedsFrom(51);
