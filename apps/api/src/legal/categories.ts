@@ -61,7 +61,7 @@ export const CATEGORIES = {
       'מי התקשר או צפה ומתי, לבבות ותגובות. קול ותמונה אינם מוקלטים.',
       'Who called or watched and when, hearts and comments. Sound and picture are never recorded.',
     ],
-    ['90 יום.', '90 days.'],
+    ['שיחות: 90 יום. שידורים: 30 יום.', 'Calls: 90 days. Broadcasts: 30 days.'],
   ),
   moderation: category(
     ['דיווחים ופיקוח', 'Reports and moderation'],

@@ -3,7 +3,8 @@ import { bytesSource } from '@kosher/sdk/media/sources';
 import { callRequests } from '@kosher/types/calls';
 import { consentRoutes } from '@kosher/types/consents';
 import { couponRoutes } from '@kosher/types/coupons';
-import { liveEvents, liveRoutes } from '@kosher/types/live';
+import { liveRoutes } from '@kosher/types/live';
+import { liveEvents } from '@kosher/types/live-room';
 import { moderationRoutes } from '@kosher/types/moderation';
 import { peopleRoutes } from '@kosher/types/people';
 import { postRoutes } from '@kosher/types/posts';
@@ -65,7 +66,7 @@ export async function busyAccount(server, marker: string) {
     scheduledFor: '2027-11-10T10:00:00Z',
   });
   const started = await friend.client.realtime.request(liveEvents.start, { title: 'a broadcast' });
-  const { id } = started.live;
+  const { id } = started;
   await realtime.request(liveEvents.join, { id });
   await realtime.request(liveEvents.heart, { id, tallyId: randomUUID(), upTo: 3, count: 3 });
   await realtime.request(liveEvents.comment, { id, clientId: randomUUID(), body: `${marker} aloud` });

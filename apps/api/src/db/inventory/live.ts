@@ -20,7 +20,7 @@ export const liveHoldings = [
     category: 'live',
     purpose: 'Broadcasts and webinars. Nothing is recorded',
     owner: ['hostId'],
-    expires: { days: 90, after: 'endedAt', only: eq(lives.status, 'ended') },
+    expires: { days: 30, after: 'endedAt', only: eq(lives.status, 'ended') },
     columns: {
       technical: [
         'id',
