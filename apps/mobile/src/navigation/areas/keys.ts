@@ -15,6 +15,7 @@ declare module '../../destinations' {
 }
 
 export const keysArea: AppArea = {
+  gate: later(() => import('../../screens/keys/KeysGate'), 'KeysGate'),
   screens: {
     Devices: { path: 'devices', component: later(() => import('../../screens/keys/Devices'), 'Devices') },
     ApproveDevice: {
@@ -43,5 +44,7 @@ export const keysArea: AppArea = {
   },
   slots: {
     welcomeLinks: ForgotPasswordLink,
+    settingsSections: later(() => import('../../screens/keys/SecuritySection'), 'SecuritySection'),
+    underHeader: later(() => import('../../screens/keys/KeyStrip'), 'KeyStrip'),
   },
 };
