@@ -87,7 +87,3 @@ export async function sweepCalls(ctx: Context): Promise<void> {
 }
 
 export const endCallsOf = (ctx: Context, ...userIds: string[]) => endCalls(ctx, and(...userIds.map(involves)));
-
-/** Lets signals through between two people who could not otherwise write to each other. */
-export const inCallTogether = (a: string, b: string): SQL<boolean> =>
-  sql`exists (select from ${calls} where ${and(underWay, eq(calls.state, 'active'), involves(a), involves(b))})`;
