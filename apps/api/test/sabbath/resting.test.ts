@@ -53,7 +53,7 @@ test('nothing reaches a resting user, others learn nothing of it, and all arrive
 
   // A socket keeps its order, so anything sent to it earlier would have come before this refusal.
   expect(await refusalOf(observer.client.realtime.request(callRequests.ringing, {}))).toBe('RESTING');
-  expect(ofObserver.filter(([first]) => first.error?.code !== 'RESTING')).toEqual([]);
+  expect(ofObserver.filter((packet) => packet.at(-1).error?.code !== 'RESTING')).toEqual([]);
   expect(await friend.find(observer, queued.id)).toBeUndefined();
 
   await server.halt();
