@@ -1,6 +1,7 @@
 // The npm scripts. Each does its own set-up, so a fresh clone needs nothing but Node.
 import { installChromium } from './lib/browser.mjs';
 import { buildApi, buildWebsite, exportPhoneBundles, install } from './lib/build.mjs';
+import { installEngines } from './lib/engines.mjs';
 import { run } from './lib/shell.mjs';
 
 const [task, ...args] = process.argv.slice(2);
@@ -44,7 +45,12 @@ const tasks = {
     await tasks.flows([]);
   },
   faults: () => vitest('faults', args),
-  cluster: () => vitest('cluster', ['--no-file-parallelism', ...args]),
+  async cluster() {
+    await tasks.build();
+    installChromium();
+    installEngines();
+    vitest('cluster', ['--no-file-parallelism', ...args]);
+  },
   async bench() {
     await tasks.build();
     installChromium();

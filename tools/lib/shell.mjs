@@ -3,8 +3,10 @@ import { delimiter, join } from 'node:path';
 
 export const root = join(import.meta.dirname, '..', '..');
 
+export const enginesFolder = join(root, '.cache', 'engines');
+
 const toolEnvironment = {
-  PATH: join(root, 'node_modules', '.bin') + delimiter + process.env.PATH,
+  PATH: [join(root, 'node_modules', '.bin'), process.env.PATH, join(enginesFolder, 'bin')].join(delimiter),
   EXPO_OFFLINE: '1',
   EXPO_NO_TELEMETRY: '1',
   DO_NOT_TRACK: '1',

@@ -27,7 +27,7 @@ export function Thread({ pages, asStaff = false, header, children }: ThreadProps
     reached.current = pages.items[0]?.id;
   };
   return (
-    <ScrollView ref={scroller} onContentSizeChange={followNewest} keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
+    <ScrollView tabIndex={0} ref={scroller} onContentSizeChange={followNewest} keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
       {header}
       {pages.loading ? <Skeleton rows={2} /> : <MorePages pages={pages} />}
       {[...pages.items].reverse().map(({ id, fromStaff, body, createdAt }) => {
