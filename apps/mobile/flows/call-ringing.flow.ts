@@ -30,7 +30,8 @@ function watchMedia() {
   };
 }
 
-const devicesOn = (page) => page.evaluate(() => window.tracks.filter((track) => track.readyState === 'live').map(({ kind }) => kind));
+const devicesOn = (page) =>
+  page.evaluate(() => window.tracks.filter((track) => track.readyState === 'live').map(({ kind }) => kind));
 const rings = (page) => page.evaluate(() => window.tones.some((tone) => !tone.paused && tone.currentTime > 0));
 const soundEnergy = (page) =>
   page.evaluate(async () => {
@@ -45,10 +46,17 @@ async function hears(page) {
 }
 
 const sees = (page) =>
-  expect.poll(() => page.getByTestId('remote-video').evaluate((player) => player.getVideoPlaybackQuality().totalVideoFrames)).toBeGreaterThan(5);
+  expect
+    .poll(() =>
+      page.getByTestId('remote-video').evaluate((player) => player.getVideoPlaybackQuality().totalVideoFrames),
+    )
+    .toBeGreaterThan(5);
 
 test('voice and video calls, through a dropped network, a refused microphone and a filter', async ({ newUser }) => {
-  const users = await Promise.all([newUser({ displayName: 'Reuven' }), newUser({ displayName: 'Shimon' }, { viewport: KEYPAD_PHONE })]);
+  const users = await Promise.all([
+    newUser({ displayName: 'Reuven' }),
+    newUser({ displayName: 'Shimon' }, { viewport: KEYPAD_PHONE }),
+  ]);
   await makeFriends(...users);
   const pages = users.map(({ page }) => page);
   const [a, b] = pages;
@@ -61,7 +69,6 @@ test('voice and video calls, through a dropped network, a refused microphone and
     await expect(callOn(b).getByText('Incoming voice call')).toBeVisible();
     await expect.poll(() => rings(b)).toBe(true);
     expect(await devicesOn(b)).toEqual([]);
-    await b.screenshot({ path: '/tmp/sab/c1.png' }); //SHOT
     await key(b, 'Answer').press('Enter');
     await bothSee(pages, 'Connected');
     await Promise.all(pages.map(hears));
@@ -71,14 +78,12 @@ test('voice and video calls, through a dropped network, a refused microphone and
 
     await key(a, 'Camera', 'switch').click();
     await expect(key(b, 'Show their video')).toBeVisible();
-    await b.screenshot({ path: '/tmp/sab/c2.png' }); //SHOT
     await key(b, 'Show their video').click();
     await sees(b);
     expect(await devicesOn(b)).toEqual(['audio']);
 
     await key(a, 'Hang up').click();
     await bothSee(pages, 'Call ended');
-    await b.screenshot({ path: '/tmp/sab/c3.png' }); //SHOT
     expect(await Promise.all(pages.map(devicesOn))).toEqual([[], []]);
     await closeBoth(pages);
   });
@@ -86,13 +91,10 @@ test('voice and video calls, through a dropped network, a refused microphone and
   await test.step('the chat has a line for it, and a video call from there shows both pictures', async () => {
     await b.getByRole('button', { name: /Reuven/ }).click();
     await expect(b.getByText(/Voice call/).last()).toBeVisible();
-    await b.screenshot({ path: '/tmp/sab/c4.png' }); //SHOT
     await dial(b, 'Video call');
     await key(a, 'Answer with video').click();
     await Promise.all(pages.map(sees));
     await Promise.all(pages.map(hears));
-    await b.screenshot({ path: '/tmp/sab/c5.png' }); //SHOT
-    await a.screenshot({ path: '/tmp/sab/c6.png' }); //SHOT
   });
 
   await test.step('after five seconds without a network, sound flows both ways', async () => {
@@ -111,7 +113,6 @@ test('voice and video calls, through a dropped network, a refused microphone and
     await dial(a, 'Voice call');
     await key(b, 'Answer').click();
     await expect(callOn(b).getByText('Microphone access is denied')).toBeVisible();
-    await b.screenshot({ path: '/tmp/sab/c7.png' }); //SHOT
     await key(b, 'Decline').click();
     await bothSee([a], 'Call declined');
     await b.evaluate(() => (window.refuse = null));
@@ -125,8 +126,7 @@ test('voice and video calls, through a dropped network, a refused microphone and
     await bothSee(pages, 'Connecting…');
     await a.clock.runFor(31_000);
     await bothSee(pages, 'The call could not connect');
-    await a.screenshot({ path: '/tmp/sab/c8.png' }); //SHOT
     await key(a, 'Send a voice note').click();
-    await expect(a).toHaveURL(new RegExp(`chats/.*${users[1].id}`));
+    await expect(a).toHaveURL(new RegExp(`chat/${users[1].id}`));
   });
 });

@@ -4,8 +4,14 @@ import { sabbathRoutes } from '@kosher/types/sabbath';
 import { bothSee, callOn, dial, key } from './support/calling';
 import { expect, test } from './support/test';
 
-test('a call warns and ends as the Sabbath begins, and the next is declined while nothing reaches the observer', async ({ server, newUser }) => {
-  const [caller, observer] = await Promise.all([newUser({ displayName: 'Reuven' }), newUser({ sabbathObserving: true, cityId: 'safed' })]);
+test('a call warns and ends as the Sabbath begins, and the next is declined while nothing reaches the observer', async ({
+  server,
+  newUser,
+}) => {
+  const [caller, observer] = await Promise.all([
+    newUser({ displayName: 'Reuven' }),
+    newUser({ sabbathObserving: true, cityId: 'safed' }),
+  ]);
   await makeFriends(caller, observer);
   const [a, b] = [caller.page, observer.page];
   const start = Date.parse((await observer.call(sabbathRoutes.windows, {})).windows[0].start);
@@ -23,7 +29,6 @@ test('a call warns and ends as the Sabbath begins, and the next is declined whil
   await bothSee([a, b], 'Connected');
   await expect(callOn(b).getByText(/begins within 10 minutes/)).toBeVisible();
   await expect(a.getByText(/Sabbath/)).toBeHidden();
-  await b.screenshot({ path: '/tmp/sab/c9.png' }); //SHOT
 
   await server.travel(new Date(start));
   await expect(b.getByRole('heading', { name: 'Shabbat – see you after Havdalah' })).toBeVisible();
@@ -31,7 +36,7 @@ test('a call warns and ends as the Sabbath begins, and the next is declined whil
   await key(a, 'Call again').click();
   await bothSee([a], 'Call declined');
   await expect(callOn(b)).toBeHidden();
-  expect(eventsBySocket.at(-1)).toEqual(['connection:ready']);
+  await expect.poll(() => eventsBySocket.at(-1)).toEqual(['connection:ready']);
 
   await server.travel(AFTER_SABBATH);
   await b.getByRole('tab', { name: /Chats/ }).click();

@@ -20,8 +20,20 @@ import { relayedCall } from './relayed-call';
 let shared, seaweed, mediaMtx, coturn, servers, metricsUrl;
 
 beforeAll(async () => {
-  [shared, seaweed, mediaMtx, coturn] = await Promise.all([startShared(), startSeaweed(), startMediaMtx(), startCoturn()]);
-  const settings = { ...shared.settings, S3_URL: seaweed.url, MEDIAMTX_URL: mediaMtx.url, TURN_URL: coturn.url, TURN_SECRET: coturn.secret };
+  [shared, seaweed, mediaMtx, coturn] = await Promise.all([
+    startShared(),
+    startSeaweed(),
+    startMediaMtx(),
+    startCoturn(),
+  ]);
+  const settings = {
+    ...shared.settings,
+    TRUSTED_PROXIES: '1',
+    S3_URL: seaweed.url,
+    MEDIAMTX_URL: mediaMtx.url,
+    TURN_URL: coturn.url,
+    TURN_SECRET: coturn.secret,
+  };
   const METRICS_PORT = `${await freePort()}`;
   metricsUrl = `http://127.0.0.1:${METRICS_PORT}/metrics`;
   // Together, so that they race to migrate the empty database.
@@ -61,7 +73,9 @@ test('two people on different processes who call each other at once get one call
   onTestFinished(() => lines.forEach((line) => line.stop()));
   const [rings, endings] = [callInvited, callEnded].map((event) => pair.map((member) => member.collect(event)));
 
-  const replies = await Promise.all(lines.map((line, side) => line.request(callRequests.invite, { calleeId: pair[1 - side].id, video: false })));
+  const replies = await Promise.all(
+    lines.map((line, side) => line.request(callRequests.invite, { calleeId: pair[1 - side].id, video: false })),
+  );
   expect(replies.map(({ call }) => call.state).sort()).toEqual(['active', 'ringing']);
   expect(replies[0].call.id).toBe(replies[1].call.id);
   await lines[0].request(callRequests.end, { id: replies[0].call.id });
@@ -69,9 +83,16 @@ test('two people on different processes who call each other at once get one call
   expect(rings.flat()).toHaveLength(1);
 });
 
-test('two browsers that can reach only coturn hear and see each other', async () => {
-  const heardAndSeen = { route: 'relay', sound: true, picture: true };
-  expect(await relayedCall(servers)).toEqual([heardAndSeen, heardAndSeen]);
+test('two browsers that can reach only coturn hear and see each other, and again after it has crashed', async () => {
+  const call = await relayedCall(servers);
+  await call.bothSee('Connected');
+  expect(await call.flows()).toEqual(['relay', 'relay']);
+
+  await coturn.halt();
+  await call.bothSee('Reconnecting');
+  await coturn.resume();
+  await call.bothSee('Connected');
+  expect(await call.flows()).toEqual(['relay', 'relay']);
 });
 
 test('a broadcast through MediaMTX reaches a viewer on the other process, and their heart and comment come back', async () => {
@@ -79,7 +100,11 @@ test('a broadcast through MediaMTX reaches a viewer on the other process, and th
   const feed = await packetHost(whip(host.client.api, id));
   const viewer = await enter(await newFriend(servers[1], host), id);
   // MediaMTX offers a feed once it has seen its first packets.
-  const watching = await until(() => packetViewer(whep(viewer.client.api, id, viewer.seated().seatId)).catch((error) => (error.code === 'LIVE_NO_FEED' ? sleep(500) : Promise.reject(error))));
+  const watching = await until(() =>
+    packetViewer(whep(viewer.client.api, id, viewer.seated().seatId)).catch((error) =>
+      error.code === 'LIVE_NO_FEED' ? sleep(500) : Promise.reject(error),
+    ),
+  );
   onTestFinished(() => {
     for (const peer of [feed, watching]) peer.close();
     for (const { client } of [host, viewer]) client.realtime.stop();
@@ -102,4 +127,19 @@ test('/health names the engine that is down', async () => {
   expect(await health()).toEqual([200, { status: 'ok', database: 'ok', media: 'ok', redis: 'ok' }]);
   await seaweed.halt();
   expect(await health()).toEqual([503, { status: 'down', database: 'ok', media: 'down', redis: 'ok' }]);
+});
+
+test('behind a proxy, guesses are counted across processes by the real address, and lock out nobody else', async () => {
+  const [target, neighbour] = await Promise.all(servers.map((server) => newMember(server)));
+  async function signIn(side, address, username, password) {
+    const headers = { 'content-type': 'application/json', 'x-forwarded-for': address };
+    const body = JSON.stringify({ username, password });
+    return (await fetch(`${servers[side].url}/api/v1/auth/login`, { method: 'POST', headers, body })).status;
+  }
+  const [filter, home] = ['192.0.2.1', '192.0.2.2'];
+  for (let guess = 0; guess < 10; guess++)
+    expect(await signIn(guess % 2, filter, target.username, 'a wrong guess')).toBe(401);
+  expect(await signIn(0, `${home}, ${filter}`, target.username, 'a wrong guess')).toBe(429);
+  expect(await signIn(0, filter, neighbour.username, neighbour.password)).toBe(200);
+  expect(await signIn(1, home, target.username, target.password)).toBe(200);
 });
