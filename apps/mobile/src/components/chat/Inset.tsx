@@ -1,18 +1,19 @@
+import type { PropsWithChildren } from 'react';
+import { View } from 'react-native';
 import { radius, space, TOUCH_TARGET } from '../../themes/scales';
 import { themedStyles } from '../../themes/theme';
-import { View } from 'react-native';
 import { Tap } from '../ui/Tap';
 import { UserText } from '../ui/Text';
 import { SummaryLine } from './SummaryLine';
 import type { Summary } from './wording';
 
-interface InsetProps extends Summary {
+interface InsetProps extends Summary, PropsWithChildren {
   heading: string;
   onPress?: () => unknown;
 }
 
 /** Something that a message points to: a quoted message, or a coupon, broadcast or post. */
-export function Inset({ heading, onPress, ...summary }: InsetProps) {
+export function Inset({ heading, onPress, children, ...summary }: InsetProps) {
   const styles = useStyles();
   const Frame = onPress ? Tap : View;
   return (
@@ -23,6 +24,7 @@ export function Inset({ heading, onPress, ...summary }: InsetProps) {
         </UserText>
       ) : null}
       <SummaryLine {...summary} color="text" lines={2} />
+      {children}
     </Frame>
   );
 }

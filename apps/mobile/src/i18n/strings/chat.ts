@@ -82,6 +82,7 @@ export const chat = {
   messageOptions: ['אפשרויות ההודעה', 'Message options'],
   reply: ['תשובה', 'Reply'],
   replyingTo: ['תשובה אל {{name}}', 'Replying to {{name}}'],
+  replyingToOwn: ['תשובה להודעה שלי', 'Replying to your message'],
   editing: ['עריכת הודעה', 'Editing message'],
   forward: ['העברה', 'Forward'],
   forwardTo: ['העברה אל', 'Forward to'],

@@ -8,7 +8,6 @@ declare module '../../destinations' {
     ChatSettings: undefined;
     MessageRequests: undefined;
     NewChat: undefined;
-    WatchLive: { id: string };
   }
 }
 

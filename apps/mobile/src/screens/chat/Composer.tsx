@@ -3,7 +3,7 @@ import { MAX_MESSAGE_LENGTH } from '@kosher/types/chat-content';
 import { hasCode } from '@kosher/types/errors';
 import { useEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, type TextInput } from 'react-native';
+import { ScrollView, useWindowDimensions, type TextInput } from 'react-native';
 import { Pending } from '../../components/chat/Pending';
 import { SummaryLine } from '../../components/chat/SummaryLine';
 import { nameOf, summaryOf } from '../../components/chat/wording';
@@ -30,11 +30,14 @@ interface ComposerProps {
 }
 
 const BUTTON = 48;
+const TALLEST_INPUT = 120;
 
 export function Composer({ chat, intent, onIntent, onSend }: ComposerProps) {
   const { t } = useTranslation();
   const styles = useStyles();
   const wide = useWideWindow();
+  // On a small phone, the messages must keep some of the window.
+  const room = useWindowDimensions().height / 4;
   const input = useRef<TextInput>(null);
   const [recording, setRecording] = useState(false);
   const [focused, setFocused] = useState(false);
@@ -57,7 +60,11 @@ export function Composer({ chat, intent, onIntent, onSend }: ComposerProps) {
   const composing = composingProps(wide ? submit : null);
   return (
     <Stack gap="sm">
-      <ScrollView style={styles.above} contentContainerStyle={styles.aboveContent} keyboardShouldPersistTaps="handled">
+      <ScrollView
+        style={[styles.above, { maxHeight: room }]}
+        contentContainerStyle={styles.aboveContent}
+        keyboardShouldPersistTaps="handled"
+      >
         <Refusal error={composition.error} />
         {intent && <IntentLine chat={chat} intent={intent} onCancel={() => onIntent(null)} />}
         {!editing && <Files chat={chat} attach={composition.attach} />}
@@ -85,7 +92,12 @@ export function Composer({ chat, intent, onIntent, onSend }: ComposerProps) {
             onFocus={() => setFocused(true)}
             onBlur={() => setFocused(false)}
             {...composing}
-            style={[styles.input, focused && styles.focused, composing.style]}
+            style={[
+              styles.input,
+              { maxHeight: Math.min(TALLEST_INPUT, room) },
+              focused && styles.focused,
+              composing.style,
+            ]}
           />
           {composition.ready || editing || composition.attach.files.length > 0 ? (
             <IconButton
@@ -117,11 +129,11 @@ function Refusal({ error }: { error: unknown }) {
 
 function IntentLine({ chat, intent, onCancel }: { chat: Chat; intent: Intent; onCancel: () => void }) {
   const { t } = useTranslation();
-  const name = isolate(intent.message.own ? t('chat.you') : nameOf(chat));
+  const replying = intent.message.own ? t('chat.replyingToOwn') : t('chat.replyingTo', { name: isolate(nameOf(chat)) });
   return (
     <Pending removeLabel={t('common.cancel')} onRemove={onCancel}>
       <Text size="tiny" weight="bold" color="accent" numberOfLines={1}>
-        {intent.type === 'edit' ? t('chat.editing') : t('chat.replyingTo', { name })}
+        {intent.type === 'edit' ? t('chat.editing') : replying}
       </Text>
       <SummaryLine {...summaryOf(intent.message)} />
     </Pending>
@@ -142,13 +154,12 @@ function Files({ chat: { peerPictures }, attach: { files, results, remove } }: {
 }
 
 const useStyles = themedStyles(({ colors }) => ({
-  above: { flexGrow: 0, maxHeight: 160 },
+  above: { flexGrow: 0 },
   aboveContent: { gap: space.xs },
   input: {
     flex: 1,
     minWidth: 0,
     minHeight: BUTTON,
-    maxHeight: 120,
     paddingHorizontal: space.lg,
     paddingVertical: 11,
     borderRadius: radius.lg + space.xs,

@@ -39,9 +39,11 @@ interface Stretch {
 
 const STEP = 30;
 const LATEST: Stretch = { newest: null, length: STEP, found: null };
+const AFTER_FOUND = 8;
 const GROUP_WITHIN_MS = 5 * 60_000;
 const AWAY_FROM = 240;
 
+const idAt = (items: ChatMessage[], start: number) => (start > 0 ? (items[start]?.id ?? null) : null);
 const sameDay = (a: ChatMessage, b: ChatMessage) =>
   new Date(a.sentAt).toDateString() === new Date(b.sentAt).toDateString();
 const continues = (message: ChatMessage, earlier: ChatMessage) =>
@@ -54,6 +56,7 @@ export function MessageList({ ref, chat, timeline, target, onJump, onOptions }: 
   const list = useRef<{ scrollToBottom(): void }>(null);
   const [stretch, setStretch] = useState(LATEST);
   const [scrolledUp, setScrolledUp] = useState(false);
+  const [jumps, setJumps] = useState(0);
   const [unseen, setUnseen] = useState(0);
   const firstUnread = useFirstUnread(chat, items);
 
@@ -64,10 +67,12 @@ export function MessageList({ ref, chat, timeline, target, onJump, onOptions }: 
   if (!away && unseen > 0) setUnseen(0);
 
   const showLatest = useCallback(() => {
+    // A list that stopped short of the latest message starts afresh, since it would hold its place.
+    if (from > 0) setJumps((count) => count + 1);
     setStretch(LATEST);
     setScrolledUp(false);
     list.current?.scrollToBottom();
-  }, []);
+  }, [from]);
   useImperativeHandle(ref, () => ({ showLatest }), [showLatest]);
 
   useChatChange((change) => {
@@ -82,8 +87,11 @@ export function MessageList({ ref, chat, timeline, target, onJump, onOptions }: 
     const { messageId } = target;
     void timeline.seek(messageId).then((found) => {
       if (!found) return showToast(t('chat.quoteGone'));
-      setStretch({ newest: messageId, length: STEP, found: messageId });
-      list.current?.scrollToBottom();
+      const loaded = timeline.state.get().items;
+      const start = loaded.findIndex(({ id }) => id === messageId) - AFTER_FOUND;
+      setStretch({ newest: idAt(loaded, start), length: STEP, found: messageId });
+      setScrolledUp(false);
+      setJumps((count) => count + 1);
     });
   }, [timeline, target, t]);
 
@@ -97,7 +105,7 @@ export function MessageList({ ref, chat, timeline, target, onJump, onOptions }: 
     const start = Math.max(0, from - STEP);
     setStretch({
       ...stretch,
-      newest: start > 0 ? (items[start]?.id ?? null) : null,
+      newest: idAt(items, start),
       length: shown.length + from - start,
     });
   }
@@ -128,7 +136,7 @@ export function MessageList({ ref, chat, timeline, target, onJump, onOptions }: 
   return (
     <View style={styles.fill}>
       <BottomUpList
-        key={stretch.found}
+        key={jumps}
         ref={list}
         label={t('chat.messages')}
         items={shown}
@@ -138,6 +146,7 @@ export function MessageList({ ref, chat, timeline, target, onJump, onOptions }: 
           from > 0 ? <Button kind="quiet" label={t('chat.newer')} onPress={showNewer} /> : <View style={styles.rest} />
         }
         follows={from === 0}
+        startAt={stretch.found}
         onNearTop={showOlder}
         onScroll={(fromBottom) => setScrolledUp(fromBottom > AWAY_FROM)}
       />

@@ -13,6 +13,7 @@ import { showFailure } from '../../components/ui/Toast';
 import { useAppNavigation } from '../../destinations';
 import { useChatActions } from '../../hooks/chat/messenger';
 import { clockTime } from '../../i18n/format';
+import { SharedBroadcast } from '../live/SharedBroadcast';
 import { ChatAttachment } from '../media/ChatAttachment';
 
 interface MessageRowProps {
@@ -89,6 +90,8 @@ function SharedCard({ card: { type, id, title } }: { card: Card }) {
       icon={CARD_ICONS[type]}
       text={title || kind}
       onPress={() => navigation.navigate(CARD_SCREENS[type], { id })}
-    />
+    >
+      {type === 'live' && <SharedBroadcast id={id} />}
+    </Inset>
   );
 }
