@@ -98,10 +98,10 @@ describe('export', () => {
 describe('backup and deletion', () => {
   const restore = (into, file = backup, erasures = 'none') =>
     into.command('restore', file, '--passphrase-file', passphrase, '--erasures', erasures);
-  // Devices that are connected keep refilling keys and touching their rows.
+  // Connected devices and running sweeps keep changing these.
   const steady = inventory
     .map(({ name }) => name)
-    .filter((name) => !/^(devices|key_packages|calls|sessions)$/.test(name));
+    .filter((name) => !/^(devices|key_packages|calls|sessions|lives|live_processes|live_seats)$/.test(name));
   const rowsOf = ({ ctx }) =>
     Promise.all(steady.map((name) => ctx.sql.query(`select t::text from ${name} t order by 1`)));
 

@@ -18,6 +18,8 @@ interface Terms<Column> {
   columns: Partial<Record<Sensitivity, Column[]>>;
   /** Whose rows they are: the columns that name the person, or a condition. Without it, no row is a person's. */
   owner?: Column[] | ((userId: string) => SQL | undefined);
+  /** Erasure also deletes other people's rows that name the person here. They are not in the person's export. */
+  about?: Column;
   /** Set if the owner's rows outlive the account, with the reason. Otherwise erasure deletes them. */
   outlives?: string;
   /** The nightly job deletes rows this many days after `after`. */
@@ -48,6 +50,7 @@ export function holding<Table extends PgTable>(
       (terms.columns[sensitivity] ?? []).map((key) => ({ key, column: columnOf(key), sensitivity })),
     ),
     ownedBy: Array.isArray(owner) ? (userId) => or(...owner.map((key) => eq(columnOf(key), userId))) : owner,
+    about: terms.about && columnOf(terms.about),
     expires: expires && { ...expires, after: columnOf(expires.after) },
   };
 }

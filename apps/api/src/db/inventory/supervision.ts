@@ -20,6 +20,7 @@ export const supervisionHoldings = [
     category: 'moderation',
     purpose: 'Reports that the person made',
     owner: ['reporterId'],
+    about: 'targetId',
     expires: { days: 365, after: 'createdAt', only: eq(reports.state, 'resolved') },
     columns: {
       technical: ['id', 'reporterId', 'targetType', 'targetId', 'edition', 'state', 'createdAt'],

@@ -1,4 +1,4 @@
-import { and, eq, isNotNull, isNull, lt } from 'drizzle-orm';
+import { and, eq, isNotNull, isNull, lt, or } from 'drizzle-orm';
 import type { Context } from '../../context';
 import { inventory } from '../../db/inventory';
 import { users } from '../../db/schema/users';
@@ -44,8 +44,8 @@ export async function purgeClosedAccounts(ctx: Context): Promise<void> {
         .for('update', { skipLocked: true });
       if (claimed.length === 0) return;
       // The inventory lists a table after those that it refers to.
-      for (const { table, ownedBy, outlives } of inventory.toReversed()) {
-        if (ownedBy && !outlives) await tx.db.delete(table).where(ownedBy(id));
+      for (const { table, ownedBy, about, outlives } of inventory.toReversed()) {
+        if (ownedBy && !outlives) await tx.db.delete(table).where(or(ownedBy(id), about && eq(about, id)));
       }
     });
   }
