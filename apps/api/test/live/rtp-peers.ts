@@ -41,7 +41,7 @@ type Exchange = (offer: string) => Promise<string>;
 export async function packetHost(exchange: Exchange) {
   const peer = offeringPeer('SendOnly');
   peer.accept(await exchange(peer.offer));
-  const host = { sequence: 65_500, keyframeRequests: 0, withhold: new Set<number>(), close };
+  const host = { sequence: 65_500, sent: 0, keyframeRequests: 0, withhold: new Set<number>(), close };
 
   function send(kind: 'audio' | 'video', sequence: number) {
     const packet = Buffer.alloc(200, sequence & 0xff);
@@ -60,6 +60,7 @@ export async function packetHost(exchange: Exchange) {
   });
   const timer = setInterval(() => {
     const sequence = (host.sequence = (host.sequence + 1) & 0xffff);
+    host.sent++;
     send('audio', sequence);
     if (!host.withhold.has(sequence)) send('video', sequence);
     for (const kind of sequence % 10 === 0 ? (['audio', 'video'] as const) : []) {

@@ -21,6 +21,16 @@ function closedAfter<Peer extends { close(): void }>(peer: Peer) {
   return peer;
 }
 
+/** Waits until these viewers get nothing while `progress` rises by 20 packets. */
+function fallSilent(viewers: { got: { audio: Buffer[]; video: Buffer[] } }[], progress: () => number) {
+  const received = () => viewers.reduce((sum, { got }) => sum + got.audio.length + got.video.length, 0);
+  return until(async () => {
+    const [before, start] = [received(), progress()];
+    await until(() => progress() > start + 20);
+    return received() === before;
+  }, 15_000);
+}
+
 async function onAir() {
   const { id, host } = await goLive(await newMember(server));
   const feed = closedAfter(await packetHost(whip(host.client.api, id)));
@@ -98,24 +108,21 @@ test('a packet lost on the way from the host, or on the way to a viewer, is sent
 });
 
 test('a ban, an unfriending, a block and the end each cut the picture', async () => {
-  const { id, host, watch } = await onAir();
+  const { id, host, feed, watch } = await onAir();
   const [banned, unfriended, blocked, loyal] = [await watch(), await watch(), await watch(), await watch()];
   await host.room.restrict(banned.id, 'banned');
   await host.call(peopleRoutes.unfriend, { id: unfriended.id });
   await blocked.call(peopleRoutes.block, { id: host.id });
 
   const cut = [banned, unfriended, blocked];
-  await until(() => cut.every(({ peer }) => !peer.video?.isOpen()));
-  const [counts, loyalCount] = [cut.map(({ got }) => got.video.length), loyal.got.video.length];
-  await until(() => loyal.got.video.length > loyalCount + 15);
-  expect(cut.map(({ got }) => got.video.length)).toEqual(counts);
+  await fallSilent(cut, () => loyal.got.video.length);
   await expect
     .poll(() => cut.map((viewer) => viewer.outcome()), { timeout: 30_000 })
     .toEqual(['LIVE_BANNED', 'NOT_FOUND', 'NOT_FOUND']);
   expect(await refusalOf(packetViewer(whep(banned.client.api, id)))).toBe('LIVE_BANNED');
 
   await host.call(liveRoutes.end, { id });
-  await until(() => !loyal.peer.video?.isOpen());
+  await fallSilent([loyal], () => feed.sent);
 });
 
 test('when the forwarder dies the API carries on, and the next feed starts another', async () => {
