@@ -1,6 +1,6 @@
 import { SECOND } from '../lib/clock';
 import { liveEndpoints } from '../routes/live';
-import { endOverdue, purgeEnded, sendReminders } from '../services/live/deadlines.service';
+import { endOverdue, sendReminders } from '../services/live/deadlines.service';
 import { onAccountClosed, onPairParted, onSessionsEnding } from '../services/live/partings.service';
 import { clearLapsedSeats } from '../services/live/seats.service';
 import { finishClosing } from '../services/live/streams.service';
@@ -19,7 +19,6 @@ export const liveArea: Area = {
     { name: 'live-streams', everyMs: 5 * SECOND, run: finishClosing },
     { name: 'live-reminders', everyMs: 15 * SECOND, run: sendReminders },
   ],
-  jobs: [{ name: 'live-purge', cron: '20 3 * * *', run: purgeEnded }],
   subscriptions: [
     pairParted.subscribe(onPairParted),
     sessionsEnding.subscribe(onSessionsEnding),

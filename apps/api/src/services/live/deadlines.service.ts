@@ -1,10 +1,10 @@
 import { HOST_PULSE_MS } from '@kosher/types/live-room';
-import { and, eq, gt, inArray, isNotNull, lt, lte, ne, not, or } from 'drizzle-orm';
+import { and, eq, gt, inArray, isNotNull, lte, ne, not, or } from 'drizzle-orm';
 import type { Context } from '../../context';
 import { lives } from '../../db/schema/live';
 import { users } from '../../db/schema/users';
 import { transact } from '../../db/transact';
-import { DAY, fromNow, HOUR, MINUTE, SECOND } from '../../lib/clock';
+import { fromNow, HOUR, MINUTE, SECOND } from '../../lib/clock';
 import { notify } from '../notifications.service';
 import { userIsResting } from '../visibility';
 import { finish, friendsOf } from './broadcasts.service';
@@ -13,7 +13,6 @@ const HOST_GRACE_MS = 60 * SECOND;
 const AWAY_AFTER_MS = 3 * HOST_PULSE_MS;
 const REMINDER_MS = 10 * MINUTE;
 const LATEST_START_MS = 2 * HOUR;
-const KEPT_MS = 30 * DAY;
 
 /** Ends what its host has left, or may no longer carry on, and cancels webinars that never began. */
 export async function endOverdue(ctx: Context): Promise<void> {
@@ -55,6 +54,3 @@ export const sendReminders = (ctx: Context) =>
       await notify(tx, [hostId], reminder);
     }
   });
-
-/** A broadcast's comments, hearts and shares go with it. */
-export const purgeEnded = (ctx: Context) => ctx.db.delete(lives).where(lt(lives.endedAt, fromNow(ctx.clock, -KEPT_MS)));

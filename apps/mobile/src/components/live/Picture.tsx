@@ -33,7 +33,7 @@ export function Picture({ host, video, audio, mirror, footer, children }: Pictur
       >
         <StreamView testID="live-picture" {...{ video, audio, mirror, fit }} style={StyleSheet.absoluteFill} />
         {!video && (
-          <View style={styles.centre}>
+          <View style={[styles.centre, !roomy && !footer && styles.belowMarquee]}>
             <View style={styles.halo}>
               <HostRing host={host} size={roomy ? 96 : 40} onAir={false} />
             </View>
@@ -50,6 +50,7 @@ const styles = StyleSheet.create({
   frame: { flex: 1, justifyContent: 'space-between', overflow: 'hidden', backgroundColor: palettes.dark.sheet },
   letterbox: { backgroundColor: palettes.dark.media },
   centre: { ...StyleSheet.absoluteFill, alignItems: 'center', justifyContent: 'center' },
+  belowMarquee: { top: 72 },
   halo: { borderRadius: radius.pill, boxShadow: `0 0 64px 8px ${palettes.dark.accentGlow}` },
   edge: { padding: space.sm, gap: 6 },
 });
