@@ -1,8 +1,10 @@
 import { randomBytes } from 'node:crypto';
+import { newChatter, stopChatters } from '@kosher/api/test/support/chatters';
 import { filesHolding } from '@kosher/api/test/support/data-folder';
 import { fixture } from '@kosher/api/test/support/fixtures';
-import { newMember, PASSWORD, refusalOf } from '@kosher/api/test/support/members';
+import { PASSWORD, refusalOf } from '@kosher/api/test/support/members';
 import { pdfOfSize } from '@kosher/api/test/support/pdf';
+import { messageNew } from '@kosher/types/chat';
 import { mediaRoutes } from '@kosher/types/media';
 import type { Page } from '@playwright/test';
 import { chatOn } from './support/chat';
@@ -36,11 +38,15 @@ function disguisesOf(needle: string | Buffer) {
   return [bytes, bytes.toString('hex'), ...inBase64, ...inUrl];
 }
 
+test.afterEach(stopChatters);
+
 test('two people sign up, become friends, and exchange text, a photo, a video, a voice note and a PDF', async ({
   server,
   newDevice,
 }) => {
   const line = await tapLine(server.url);
+  const third = await newChatter(server);
+  const mailForThird = third.collect(messageNew);
   const [avi, beni] = (
     await Promise.all([newDevice({ origin: line.url }), newDevice({ origin: line.url, viewport: DESKTOP })])
   ).map(chatOn);
@@ -154,7 +160,7 @@ test('two people sign up, become friends, and exchange text, a photo, a video, a
     expect(await filesHolding(server.dataDir, needles)).toEqual([]);
     expect(await filesHolding(server.dataDir, ['beni.journey'])).not.toEqual([]);
 
-    const third = await newMember(server);
+    expect([third.messenger.state.get().chats, mailForThird]).toEqual([[], []]);
     const keys = new Set(
       [...seen.toString('latin1').matchAll(/GET \/api\/v1\/media\/([\da-f-]{36}) /g)].map(([, key]) => key),
     );

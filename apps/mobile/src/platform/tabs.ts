@@ -6,6 +6,9 @@ export interface Tabs extends TabChannel {
   close(): void;
 }
 
+/** False on a website that is not served securely, where browsers give no locks and no ciphers. */
+export const canKeepSecrets: boolean = true;
+
 const turns = new Map<string, Promise<unknown>>();
 
 /** A phone runs one copy of the app, so the only one to wait for is its own previous session. */

@@ -1,6 +1,8 @@
 import type { TabMessage } from '@kosher/sdk/tabs/protocol';
 import type { Tabs } from './tabs';
 
+export const canKeepSecrets = window.isSecureContext;
+
 export function joinTabs(name: string): Tabs {
   const channel = new BroadcastChannel(name);
   let open = true;

@@ -1,6 +1,7 @@
 import { Observable } from '@kosher/sdk/observable';
 import { SharedService } from '@kosher/sdk/tabs/shared-service';
 import { MessengerContext } from '../../src/hooks/chat/messenger';
+import { AppLockContext } from '../../src/hooks/keys/app-lock';
 import { joinTabs } from '../../src/platform/tabs';
 
 export const PEER = {
@@ -32,7 +33,7 @@ export const chatMessage = (seq, text, fields = {}) => ({
 });
 
 /** One chat behind the same shared service that the app uses. The test plays the engine. */
-export function standInMessenger(messages, chatFields = {}) {
+export function standInMessenger(messages, chatFields = {}, lockStatus = 'off') {
   const chat = {
     peerId: PEER.id,
     peer: PEER,
@@ -58,6 +59,7 @@ export function standInMessenger(messages, chatFields = {}) {
     messages: async () => ({ items: messages, nextCursor: null }),
     safetyOf: async () => null,
   };
+  const lock = { state: new Observable({ status: lockStatus }) };
   let announce;
   const shared = new SharedService(joinTabs('test'), 'tab');
   shared.own({
@@ -67,7 +69,12 @@ export function standInMessenger(messages, chatFields = {}) {
   });
   return {
     actions,
+    lock,
     upsert: (...upserted) => announce({ type: 'messages', peerId: PEER.id, upserted, removed: [], arrived: [] }),
-    Wrapper: ({ children }) => <MessengerContext value={shared}>{children}</MessengerContext>,
+    Wrapper: ({ children }) => (
+      <MessengerContext value={shared}>
+        <AppLockContext value={lock}>{children}</AppLockContext>
+      </MessengerContext>
+    ),
   };
 }

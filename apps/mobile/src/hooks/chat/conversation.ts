@@ -7,6 +7,7 @@ import { AppState } from 'react-native';
 import { showFailure } from '../../components/ui/Toast';
 import { useServerEvent, useWatch } from '../client';
 import { useSettled } from '../forms';
+import { useAppLock } from '../keys/app-lock';
 import { useChatActions, useChatChange, useChats } from './messenger';
 import { Timeline } from './timeline';
 
@@ -37,9 +38,11 @@ export function useMarkRead({ peerId, unread, request }: Chat) {
   const { markRead } = useChatActions();
   const focused = useIsFocused();
   const active = useSyncExternalStore(onAppStateChange, () => AppState.currentState === 'active');
+  const locked = useWatch(useAppLock().state).status === 'locked';
+  const inFront = focused && active && !locked;
   useEffect(() => {
-    if (focused && active && unread > 0) markRead(peerId).catch(showFailure);
-  }, [markRead, peerId, unread, request, focused, active]);
+    if (inFront && unread > 0) markRead(peerId).catch(showFailure);
+  }, [markRead, peerId, unread, request, inFront]);
 }
 
 /** What is being typed. It is saved when typing pauses and when the chat closes. */

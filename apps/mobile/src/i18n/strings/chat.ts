@@ -44,6 +44,11 @@ export const chat = {
     'הפיקוח יראה רק את ההודעות שעליהן מדווחים, ולא את שאר הצ׳אט.',
     'Moderators see only the reported messages, and nothing else of the chat.',
   ],
+  insecureTitle: ['הכתובת הזאת אינה מאובטחת', 'This address is not secure'],
+  insecureBody: [
+    'ההצפנה פועלת רק בכתובת שמתחילה ב־https. בקשו אותה ממפעיל השירות.',
+    'Encryption works only at an address that begins with https. Ask whoever runs the service for it.',
+  ],
   notNow: ['לא עכשיו', 'Not now'],
   latest: ['מעבר להודעה האחרונה', 'Jump to latest'],
   record: ['הקלטת הודעה קולית', 'Record a voice note'],

@@ -1,12 +1,13 @@
 import { useEffect, useRef, useState, type PropsWithChildren } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Screen } from '../../components/ui/Screen';
-import { FailureCard } from '../../components/ui/States';
+import { FailureCard, LockNotice } from '../../components/ui/States';
 import { useAccount } from '../../hooks/account';
 import { MessengerContext, useChats } from '../../hooks/chat/messenger';
 import { ChatSession } from '../../hooks/chat/session';
 import { useClient, useWatch } from '../../hooks/client';
 import { useSignOutStep } from '../../hooks/sign-out';
+import { canKeepSecrets } from '../../platform/tabs';
 
 /** Keeps the account's messenger running for as long as it is signed in, whatever screen is shown. */
 export function MessengerGate({ children }: PropsWithChildren) {
@@ -31,12 +32,17 @@ export function MessengerGate({ children }: PropsWithChildren) {
 }
 
 function Running({ session, children }: PropsWithChildren<{ session: ChatSession }>) {
+  const { t } = useTranslation();
   const failure = useWatch(session.failure);
   useWipeOnSignOut(session);
   if (!failure) return children;
   return (
     <Screen>
-      <FailureCard error={failure} retry={session.queue} />
+      {canKeepSecrets ? (
+        <FailureCard error={failure} retry={session.queue} />
+      ) : (
+        <LockNotice icon="lock-open-outline" title={t('chat.insecureTitle')} body={t('chat.insecureBody')} />
+      )}
     </Screen>
   );
 }
