@@ -181,5 +181,8 @@ test('a plain file is uploaded in parts, and verified when it is saved', async (
   proxy.flipBytes = true;
   expect(await refusalOf(device('plain').downloadPlain(item))).toBe('DOWNLOAD_DAMAGED');
   proxy.mend();
-  expect(bytes.equals(await readFile(join(root, 'plain', await device('plain').downloadPlain(item))))).toBe(true);
+  expect(await device('plain').downloadPlain(item)).toBe(`${item.key}.plain.pdf`);
+  expect(bytes.equals(await readFile(join(root, 'plain', `${item.key}.plain.pdf`)))).toBe(true);
+  await device('plain').removePlain(item);
+  expect(await readdir(join(root, 'plain'))).toEqual([]);
 });

@@ -125,7 +125,7 @@ class Export {
         for (let offset = 0; offset < size; offset += MEGABYTE)
           await sink(await fileStore.read(stored, offset, MEGABYTE));
       });
-      await transfers.remove(key);
+      await transfers.removePlain({ key, size });
       links.push({ path, label: name });
     }
     this.sections.push({ title: word(language, 'files'), links });

@@ -31,7 +31,7 @@ const PARTS_AT_ONCE = 3;
 const storedAs = (file: SealedFile | PlainFile) =>
   'mediaId' in file
     ? { key: file.mediaId, name: sealedName(file), size: sealedSizeOf(file.size), chunkBytes: SEALED_CHUNK_BYTES }
-    : { key: file.key, name: plainName(file.key), size: file.size, chunkBytes: CHUNK_BYTES };
+    : { key: file.key, name: plainName(file), size: file.size, chunkBytes: CHUNK_BYTES };
 
 const isAttachment = (file: SealedFile | Attachment): file is Attachment => 'type' in file;
 
@@ -158,7 +158,12 @@ export function createTransfers(
           run,
         ),
       );
-      return plainName(file.key);
+      return plainName(file);
+    },
+
+    async removePlain(file) {
+      await tracker.cancel(file.key);
+      await removeAll([{ name: plainName(file), mediaId: file.key }]);
     },
 
     link: (key) => fetchLink(client, key),
@@ -168,7 +173,7 @@ export function createTransfers(
     async remove(mediaId) {
       await tracker.cancel(mediaId);
       const unsent = (await store.sizeOf(unsentMark(mediaId))) > 0;
-      const names = [...STORED_KINDS.map((kind) => sealedName({ mediaId, kind })), plainName(mediaId)];
+      const names = STORED_KINDS.map((kind) => sealedName({ mediaId, kind }));
       await removeAll([...names, unsentMark(mediaId)].map((name) => ({ name, mediaId })));
       // If this does not get through, the server deletes it after a week.
       if (unsent) void client.api.call(uploadRoutes.abandon, { key: mediaId }).catch(() => undefined);

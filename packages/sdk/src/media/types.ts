@@ -49,7 +49,7 @@ export type TransferState =
 export type ByteSink = (bytes: Bytes) => void | Promise<void>;
 
 /** A file that is not encrypted, such as a lesson. */
-export type PlainFile = Pick<MediaItem, 'key' | 'size'>;
+export type PlainFile = Pick<MediaItem, 'key' | 'size'> & { type?: string };
 
 export type SpaceUsed = Record<StoredKind | 'plain' | 'unsent', number>;
 
@@ -76,6 +76,7 @@ export interface Transfers {
   ): Promise<MediaItem>;
   /** Resumable and verified. Gives the file's name in the store. */
   downloadPlain(file: PlainFile, options?: TransferOptions): Promise<string>;
+  removePlain(file: PlainFile): Promise<void>;
   /** With absolute URLs. */
   link(key: string): Promise<MediaLink>;
 
@@ -83,7 +84,7 @@ export interface Transfers {
   stateOf(file: SealedFile | PlainFile): Watchable<TransferState>;
   /** Stops this file's upload or download, whoever began it. */
   cancel(mediaId: string): void;
-  /** Stops it, and deletes this device's copy. An upload that was never finished is deleted on the server too. */
+  /** Stops a sealed file, and deletes this device's copy. An upload that was never finished is deleted on the server too. */
   remove(mediaId: string): Promise<void>;
   spaceUsed(): Promise<SpaceUsed>;
   /** Deletes copies that can be downloaded again. Files that wait to be sent stay. */

@@ -22,7 +22,7 @@ export const FileCard = ({ name, detail, step, ground, children }: FileCardProps
   <Inline>
     <StepButton step={step} ground={ground} />
     <Stack grow style={{ gap: 0 }}>
-      <UserText inline weight="medium" color={INKS[ground].text} numberOfLines={2}>
+      <UserText inline weight="medium" color={INKS[ground].text} numberOfLines={4}>
         {name}
       </UserText>
       <Text size="small" color={INKS[ground].faint}>

@@ -57,17 +57,19 @@ export function StagedList({ files, remove }: { files: Staged[]; remove: (id: st
   const { t } = useTranslation();
   const styles = useStyles();
   if (files.length === 0) return null;
-  const failed = files.findLast(({ error }) => error);
+  // A failed file holds up sending, so it comes first, where its buttons can be seen.
+  const failed = files.filter(({ error }) => error);
+  const ordered = [...failed, ...files.filter(({ error }) => !error)];
   return (
     <Stack gap="xs">
       <ScrollView horizontal keyboardShouldPersistTaps="handled" style={styles.strip}>
         <Inline role="list" aria-label={t('media.attached')}>
-          {files.map((file) => (
+          {ordered.map((file) => (
             <StagedChip key={file.id} file={file} onRemove={() => remove(file.id)} />
           ))}
         </Inline>
       </ScrollView>
-      {failed && <Note tone="danger" text={errorText(failed.error)} />}
+      {failed[0] && <Note tone="danger" text={errorText(failed[0].error)} />}
     </Stack>
   );
 }

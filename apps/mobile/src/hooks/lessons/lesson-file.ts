@@ -20,7 +20,7 @@ export function useLessonFile({ file: { key, size, type }, durationSec }: Lesson
       durationSec: durationSec ?? 0,
       show: async (): Promise<Showable> =>
         saved.current
-          ? openStoredFile(userId, await transfers.downloadPlain({ key, size }), { size, type })
+          ? openStoredFile(userId, await transfers.downloadPlain({ key, size, type }), { size, type })
           : { uri: (await transfers.link(key)).url, release: () => undefined },
     }),
     [transfers, userId, key, size, type, durationSec],

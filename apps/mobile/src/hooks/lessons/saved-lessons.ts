@@ -47,7 +47,7 @@ export function useSaving(shown: Lesson) {
   const toggle = useTask(async () => {
     if (copy) {
       await shelf.remove(copy.id);
-      if (copy.file) await transfers.remove(copy.file.key);
+      if (copy.file) await transfers.removePlain(copy.file);
     } else {
       if (shown.file) await transfers.downloadPlain(shown.file, { onProgress: setFraction });
       await shelf.write(shown.id, 0, new TextEncoder().encode(JSON.stringify(shown)));

@@ -47,7 +47,7 @@ function openableItem(transfers: Transfers, userId: string, item: MediaItem): Op
       const [stored, store] = [await transfers.downloadPlain(item), fileStoreFor(userId)];
       return writeLocalFile(name, type, async (sink) => {
         for (let offset = 0; offset < size; offset += MEGABYTE) await sink(await store.read(stored, offset, MEGABYTE));
-      }).finally(() => transfers.remove(key));
+      }).finally(() => transfers.removePlain(item));
     },
   };
 }

@@ -1,7 +1,8 @@
 import { Observable } from '@kosher/sdk/observable';
 import { CodedError, hasCode } from '@kosher/types/errors';
-import { createAudioPlayer, setAudioModeAsync, type AudioPlayer, type AudioStatus } from 'expo-audio';
+import { createAudioPlayer, type AudioPlayer, type AudioStatus } from 'expo-audio';
 import { useEffect, useMemo } from 'react';
+import { routeSound } from '../../platform/speaker';
 import { useWatch } from '../client';
 import type { Openable, Showable } from './openable';
 
@@ -68,7 +69,7 @@ class Sound {
     if (this.open) return this.open.player.play();
     const turn = ++this.turn;
     try {
-      await setAudioModeAsync({ playsInSilentMode: true });
+      await routeSound(null);
       const shown = await this.file.show();
       if (turn !== this.turn) return shown.release();
       const player = createAudioPlayer({ uri: shown.uri }, { updateInterval: 100 });

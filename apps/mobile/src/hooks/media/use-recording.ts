@@ -1,10 +1,11 @@
 import { WAVEFORM_BARS } from '@kosher/types/attachments';
 import { CodedError } from '@kosher/types/errors';
-import { RecordingPresets, requestRecordingPermissionsAsync, setAudioModeAsync, useAudioRecorder } from 'expo-audio';
+import { RecordingPresets, requestRecordingPermissionsAsync, useAudioRecorder } from 'expo-audio';
 import { useEffect, useEffectEvent, useRef, useState } from 'react';
 import { localFileAt } from '../../platform/media/local-files';
 import { toPortableSound } from '../../platform/media/recordings';
 import { VOICE_BITS_PER_SECOND, type LocalFile } from '../../platform/media/types';
+import { routeSound } from '../../platform/speaker';
 import { silenceSounds } from './sound-player';
 import { soundSeconds } from './sound-seconds';
 
@@ -31,6 +32,16 @@ export type RecordingState =
   /** With `kept`, the sound is still here and `stop` can be tried again. */
   | { status: 'failed'; error: unknown; kept: boolean };
 
+interface Session {
+  levels: number[];
+  millis: number;
+  live: boolean;
+  left: boolean;
+  /** A phone names its file at the start, and a browser at the end. */
+  uri?: string | null;
+  file?: LocalFile;
+}
+
 const levelOf = (decibels = QUIETEST_DB) => Math.round(100 * Math.min(1, Math.max(0, 1 - decibels / QUIETEST_DB)));
 
 /** The loudest moment of each bar's share of the time. */
@@ -44,7 +55,7 @@ const waveformOf = (levels: number[]) =>
 export function useRecording(name: string) {
   const recorder = useAudioRecorder(OPTIONS);
   const [state, setState] = useState<RecordingState>({ status: 'starting' });
-  const session = useRef<{ levels: number[]; millis: number; live: boolean; left: boolean; file?: LocalFile }>({
+  const session = useRef<Session>({
     levels: [],
     millis: 0,
     live: false,
@@ -54,8 +65,13 @@ export function useRecording(name: string) {
   async function closeMicrophone() {
     if (!session.live) return;
     session.live = false;
-    await recorder.stop().finally(() => setAudioModeAsync({ allowsRecording: false, playsInSilentMode: true }));
-    if (recorder.uri) session.file = await localFileAt(recorder.uri, name);
+    try {
+      await recorder.stop();
+      session.uri = recorder.uri;
+    } finally {
+      await routeSound(null);
+      if (session.uri) session.file = await localFileAt(session.uri, name);
+    }
   }
 
   async function stop(): Promise<Take | undefined> {
@@ -78,10 +94,11 @@ export function useRecording(name: string) {
     silenceSounds();
     if (!(await requestRecordingPermissionsAsync()).granted) throw new CodedError('MICROPHONE_REFUSED');
     if (session.left) return;
-    await setAudioModeAsync({ allowsRecording: true, playsInSilentMode: true });
+    await routeSound('speaker');
     await recorder.prepareToRecordAsync();
     recorder.record();
     session.live = true;
+    session.uri = recorder.uri;
     if (session.left) await closeMicrophone();
   });
 

@@ -40,8 +40,7 @@ export const localFileAt = (uri: string, name: string): Promise<LocalFile> =>
 /** In a folder of its own, so that players and other apps see the file's real name. */
 export async function writeLocalFile(name: string, _type: string, write: FileWriter): Promise<LocalFile> {
   const folder = new Directory(Paths.cache, READABLE, randomId());
-  // The name is joined into a URI, where these two would start an escape or a fragment.
-  const file = new File(folder, name.replace(/[%#]/g, '_'));
+  const file = new File(folder, name);
   let written = 0;
   try {
     await write((bytes) => writeRange(file, (written += bytes.length) - bytes.length, bytes));
@@ -52,6 +51,14 @@ export async function writeLocalFile(name: string, _type: string, write: FileWri
   }
 }
 
+/** Android numbers a second copy by itself. iOS refuses it. */
+function unusedName(folder: Directory, name: string): string {
+  const taken = new Set(folder.list().map((entry) => entry.name.normalize()));
+  let candidate = name;
+  for (let copy = 2; taken.has(candidate.normalize()); copy++) candidate = name.replace(/(\.[^.]*)?$/, ` (${copy})$1`);
+  return candidate;
+}
+
 /** Takes the file over, and copies it to a folder that the user chooses. True if it did. */
 export async function saveFile(file: LocalFile, type: string): Promise<boolean> {
   try {
@@ -60,7 +67,7 @@ export async function saveFile(file: LocalFile, type: string): Promise<boolean> 
       throw error;
     });
     if (!folder) return false;
-    const copy = await onDisk(() => folder.createFile(file.name, type).open(FileMode.WriteOnly));
+    const copy = await onDisk(() => folder.createFile(unusedName(folder, file.name), type).open(FileMode.WriteOnly));
     try {
       for (let offset = 0; offset < file.size; offset += MEGABYTE) {
         const bytes = await file.read(offset, MEGABYTE);
