@@ -2,6 +2,7 @@ import { consentRoutes } from '@kosher/types/consents';
 import { couponRoutes } from '@kosher/types/coupons';
 import { moderationRoutes } from '@kosher/types/moderation';
 import { notificationRoutes } from '@kosher/types/notifications';
+import { peopleRoutes } from '@kosher/types/people';
 import { afterAll, expect, test } from 'vitest';
 import { coupons } from '../../src/db/schema/coupons';
 import { AFTER_SABBATH, SABBATH } from '../support/clock';
@@ -68,6 +69,13 @@ test('search ignores niqqud and prefixes, within a category', async () => {
   for (const q of ['חלות', 'עוגות מכולת', 'שמר']) expect(await listed({ q })).toEqual([id]);
   expect(await listed({ q: 'חלות', category: 'donation' })).toEqual([]);
   expect(await listed({ q: "'&|!" })).toEqual([]);
+});
+
+test('search reaches past any number of newer coupons that are hidden from the reader', async () => {
+  const [{ id }, blocked] = [await create({ title: 'אתרוג מהודר' }), await newBusiness(server)];
+  for (let count = 0; count < 5; count++) await create({ title: 'אתרוג' }, blocked);
+  await buyer.call(peopleRoutes.block, { id: blocked.id });
+  expect(await listed({ q: 'אתרוג', limit: 1 })).toEqual([id]);
 });
 
 test('a draft, a paused coupon and an edit under review are not listed', async () => {

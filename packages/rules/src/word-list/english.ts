@@ -41,7 +41,12 @@ export const englishTerms = {
     take+|rip+ off ${YOUR}|her clothes|shirt|bra|top|pants|dress|underwear, take+|rip+ ${YOUR}|her clothes|bra|top off
     undress*, panties, lingerie, in ${YOUR} underwear|bra, without ${YOUR}|any clothes, what are ${YOU} wearing right|under
     spread ${YOUR}|her legs, bend over for|and, sit on my face, go+ down on ${YOU}|me|her|him, suck+ me|it|him off
-    touch+ yourself|myself, lick+ ${YOU}|${YOUR}, ${YOUR}|her breasts, bang+ ${YOU}|her, turn+ me on, get ${YOU} in|into bed`,
+    touch+ yourself|myself, lick+ ${YOU}|${YOUR}, ${YOUR}|her breasts, bang+ ${YOU}|her, turn+ me on, get ${YOU} in|into bed
+    pic+|photo+|picture+|video+ of ${YOUR} body|chest|butt, show me ${YOUR} _ body|chest|butt|legs, ${YOUR} body on|against mine
+    feel|touch|kiss|want ${YOUR} _ body|thighs, ${YOUR} _ hot|gorgeous|amazing body, take it all off, strip on|down, see me strip
+    hot pic+|photo+|video+|moms|couples, 18 only|content|videos|chat, adults only, bikini+, get in|into ${YOUR} pants, sleep with ${YOU}|her
+    come _ my bed|bedroom, come to my room tonight, discreet affair+|fun|encounter+|meeting+, no strings attached fun|night|tonight
+    make|hear ${YOU} moan|scream|wet, make+ me hard|wet, pay _ for a|the|one night with, ${YOU} in my bed, tie ${YOU} up|to`,
 
   slurs: `
     nigger*, nigga*, niggr*, negro, negroes, coon, coons, darkie+, darky, porch monkey+, jungle bunny, sambo, shvartze+, schvartze+
@@ -54,7 +59,10 @@ export const englishTerms = {
     holocaust never happened, ${FOUL}|stupid ${PEOPLES}, death to, gas|kill|burn|exterminate|hate|deport|shoot _ ${PEOPLES}
     ${PEOPLES} are _ animals|vermin|rats|pigs|dogs|parasites|scum|terrorists|monkeys|apes|filth|trash|cockroaches|evil|inferior|thieves|disease
     ${PEOPLES} should|must|deserve _ die|burn|hang|killed|gassed|shot|exterminated|wiped, ${PEOPLES} control|run the world|media|banks
-    go back to africa|auschwitz, go back to ${YOUR} _ country, back to|in the oven+|gas, ${YOU_ARE} _ nazi+`,
+    go back to africa|auschwitz, go back to ${YOUR} _ country, back to|in the oven+|gas, ${YOU_ARE} _ nazi+
+    ${PEOPLES} are _ dumb|worthless|useless|liars|criminals|savages|primitive|disgusting|plague|cancer|greedy|dirty|filthy|lazy
+    people are _ animals|vermin|rats|parasites|savages|filth, should|must _ exterminated|gassed|wiped|hanged|lynched|slaughtered
+    women belong in the kitchen, no ${PEOPLES} allowed, ${PEOPLES} out of our, get rid of _ ${PEOPLES}, inferior race+, master race`,
 
   insults: `
     idiot*, moron*, imbecile+, cretin+, stupid, dimwit+, halfwit+, nitwit+, numbskull+, dumbo, airhead+, braindead, brain dead
@@ -65,7 +73,11 @@ export const englishTerms = {
     ${FOUL}|fat _ pig+|cow|rat|slob|hag|witch|freak|creep|worm|liar|clown|fool, piece of trash|garbage|filth|dirt|crap
     waste of oxygen|space|air|skin|life, human garbage|trash, shut up, shut ${YOUR} _ mouth|face|trap|hole, ${YOU} suck|stink
     nobody|noone likes|loves|wants ${YOU}, no one likes|loves|wants ${YOU}, everyone|everybody|i hate+ ${YOU}
-    ${YOU} make me sick|puke|vomit, ${YOU} disgust me, yo mama|momma, ${YOUR} mom|mother|mama _ fat|ugly, never been born`,
+    ${YOU} make me sick|puke|vomit, ${YOU} disgust me, yo mama|momma, ${YOUR} mom|mother|mama _ fat|ugly, never been born
+    dumbest, stupidest, ugliest, waste of a|an _ human|person|man|woman, excuse for a|an _ man|woman|human|person|father|mother
+    disgrace to humanity|${YOUR}, ${YOU_ARE} are|r _ disgrace|embarrassment|waste|mistake|disappointment, youre _ embarrassment|waste|mistake
+    look|smell+ like _ whale|pig|cow|monkey|ape|rat|garbage|sewer|troll, should have aborted|drowned, ${YOU} have no brain+, so|too dumb|ugly
+    nobody|one would|will miss ${YOU}, nobody|one cares about ${YOU}, pea brain+, brainless, good for nothing, ugly face, get lost ${YOU}`,
 
   threats: `
     kill|murder|stab|strangle|choke|behead|slaughter|butcher|lynch|torture|kidnap|drown|gut|punch|slap|bury|destroy ${YOU}
@@ -81,7 +93,12 @@ export const englishTerms = {
     hope|wish ${YOU}|${YOUR} _ die|dies|dead|rot|burn|choke|cancer|suffer, go die, drop dead, die in a fire, drink bleach
     jump off a bridge|cliff|roof|building, slit ${YOUR} wrists, better off dead, better off without ${YOU}, body bag+
     make ${YOU} suffer|bleed|disappear|regret, never find ${YOUR} body, sleep with one eye open, dig ${YOUR} _ grave
-    wont live to see, pay _ or else, or _ leak|expose ${YOUR}, ${YOU} will regret being|ever, put ${YOU} in the|a hospital|ground|grave|coffin`,
+    wont live to see, pay _ or else, or _ leak|expose ${YOUR}, ${YOU} will regret being|ever, put ${YOU} in the|a hospital|ground|grave|coffin
+    make ${YOU} pay for, ${YOU}|youll _ pay for this|that with, youll pay for this|that, youll be sorry, ${YOU} will be sorry, break every bone
+    knock ${YOU} out, six feet under, catch ${YOU} alone, im|we|were coming for ${YOU}|${YOUR}, find ${YOU} and _ hurt|make|beat|end|finish
+    shoot|kill|stab|murder everyone|everybody, shoot|kill them all, ${FAMILY} _ gets|get hurt, hope ${YOUR} _ ${FAMILY} _ die+|burn+|suffer+|rot+
+    rip|tear ${YOU} apart|limb, skin|bury ${YOU} alive, beat ${YOU} so|till|black, ${YOU} wont|never _ walk again, ${YOUR} last day alive|on
+    gun _ ${YOUR} head, bring+ a|my gun|knife to, something _ happen+ to ${YOUR} ${FAMILY}, ${YOU} _ end up dead, end ${YOUR} life, ${YOUR} _ life a living hell`,
 
   drugs: `
     cocaine, heroin, meth, methamphetamine+, amphetamine+, marijuana, marihuana, cannabis, hashish, ganja, kush, weed, thc
@@ -90,13 +107,17 @@ export const englishTerms = {
     ${SELLING} _ drugs|molly|edibles|dope|hash|acid|psychedelics, drug dealer+|deal+|dealing, telegrass
     smoke+ _ pot|crack|joint+|blunt+|hash|dope, roll+ a joint|blunt, snort+, get|getting|got high|stoned, so stoned
     gram+|line+|bag+|ounce+|kilo+ of coke|blow|crack|speed|hash|molly, acid tab+|trip+, drop+ acid, tab+ of acid
-    crack pipe+|rocks, party pills|drugs, pop+|popping pills|molly, pills|painkillers _ no|without _ prescription`,
+    crack pipe+|rocks, party pills|drugs, pop+|popping pills|molly, pills|painkillers _ no|without _ prescription
+    selling|dealing pills|tabs|coke|crack|powder|bud, stuff|something to smoke|snort, get ${YOU} high, shoot+ up heroin|dope|together
+    score _ pills|coke|crack, some molly|blow|dope|shrooms, do+ _ drugs, illegal|hard|party drugs, high as a kite, good high`,
 
   gambling: `
     casino*, gamble+, poker, blackjack, roulette, baccarat, jackpot+, bookie+, bookmaker+, sportsbook+, betting, wager+
     bet365, 1xbet, parlay+, slot machine+, online|play|playing slots, free spins|bets|bet|chips, texas holdem, craps
     place+ ${YOUR}|a|my bet+, sports|online bet+, bet now|big|online|money, bet _ on the|tonights _ game|match|horses|fight|race
-    lottery|lotto ticket+|numbers, scratch cards, deposit bonus, spin _ win, double ${YOUR} money, high stakes game+|table+`,
+    lottery|lotto ticket+|numbers, scratch cards, deposit bonus, spin _ win, double ${YOUR} money, high stakes game+|table+
+    bet+ on the|a|tonights|football|sports|horses|red|black, best|great|boosted odds, bet ${YOUR}|all|everything _ salary|savings|paycheck|rent|money|on
+    win big, fixed match+, dice|card game+ _ money|cash, play _ for real money|cash, lottery, lotto, bets`,
 };
 
 export const englishAllowed = `

@@ -1,7 +1,7 @@
 import { israeliDate } from '@kosher/rules/israeli-date';
 import type { CouponCategory } from '@kosher/types/coupons';
 import { CodedError } from '@kosher/types/errors';
-import { and, eq, getTableColumns, gte, isNotNull, or, sql, type SQL } from 'drizzle-orm';
+import { and, eq, getTableColumns, gte, inArray, isNotNull, or, sql, type SQL } from 'drizzle-orm';
 import type { Context } from '../../context';
 import { newestFirst, type PageRequest } from '../../db/paging';
 import { coupons } from '../../db/schema/coupons';
@@ -9,6 +9,8 @@ import { businessProfiles, personColumns, users } from '../../db/schema/users';
 import { matchesSearch } from '../../db/word-search';
 import { withMedia } from '../moderation/attached-media';
 import { authorIsShown } from '../posts/audience';
+
+const MATCHES_PER_PLACE = 2;
 
 export const today = (ctx: Context) => israeliDate(ctx.clock.now());
 
@@ -18,13 +20,10 @@ export const RUNNING = ['active', 'paused'] as const;
 const { words: _words, ...couponColumns } = getTableColumns(coupons);
 const businessName = sql<string>`coalesce(${businessProfiles.businessName}, ${users.displayName})`;
 
+const isCurrent = (ctx: Context) => and(eq(coupons.state, 'active'), gte(coupons.expiresAt, today(ctx)));
+
 const isListed = (ctx: Context, viewerId: string) =>
-  and(
-    eq(coupons.state, 'active'),
-    gte(coupons.expiresAt, today(ctx)),
-    isNotNull(businessProfiles.userId),
-    authorIsShown(ctx, viewerId),
-  );
+  and(isCurrent(ctx), isNotNull(businessProfiles.userId), authorIsShown(ctx, viewerId));
 
 async function pageOfCoupons(ctx: Context, which: SQL | undefined, request: PageRequest) {
   const page = newestFirst(coupons, request);
@@ -46,20 +45,32 @@ async function pageOfCoupons(ctx: Context, which: SQL | undefined, request: Page
   return { items: await withMedia(ctx, items), nextCursor };
 }
 
-export const searchCoupons = (
+export async function searchCoupons(
   ctx: Context,
   viewerId: string,
   { category, q, ...request }: PageRequest & { category?: CouponCategory; q?: string },
-) =>
-  pageOfCoupons(
-    ctx,
-    and(
-      isListed(ctx, viewerId),
-      category && eq(coupons.category, category),
-      q ? matchesSearch(coupons.words, q) : undefined,
+) {
+  const wanted = and(category && eq(coupons.category, category), q ? matchesSearch(coupons.words, q) : undefined);
+  const listAmong = (which?: SQL) => pageOfCoupons(ctx, and(which, isListed(ctx, viewerId)), request);
+  if (!q) return listAmong(wanted);
+
+  // Left to itself, the planner checks the business of every match. The newest few matches nearly always fill a page.
+  const { after, order, take } = newestFirst(coupons, request);
+  const most = take * MATCHES_PER_PLACE;
+  const newest = await ctx.db
+    .select({ id: coupons.id })
+    .from(coupons)
+    .where(and(wanted, isCurrent(ctx), after))
+    .orderBy(...order)
+    .limit(most);
+  const page = await listAmong(
+    inArray(
+      coupons.id,
+      newest.map(({ id }) => id),
     ),
-    request,
   );
+  return page.nextCursor === null && newest.length === most ? listAmong(wanted) : page;
+}
 
 export const listOwnCoupons = (ctx: Context, businessId: string, request: PageRequest) =>
   pageOfCoupons(ctx, eq(coupons.businessId, businessId), request);

@@ -46,10 +46,11 @@ export const listByAuthor = (ctx: Context, viewerId: string, authorId: string, r
   listPosts(ctx, viewerId, eq(posts.authorId, authorId), request);
 
 export async function readWall(ctx: Context, viewerId: string, request: PageRequest) {
-  const page = await listChannel(ctx, viewerId, 'wall', request);
-  const { rows } = await ctx.db.execute<{ settled: boolean }>(
-    sql`select exists ${friendIdsOf(viewerId)} or exists (select from ${posts} where ${eq(posts.authorId, viewerId)}) as settled`,
-  );
+  const hasPosts = sql`exists (select from ${posts} where ${eq(posts.authorId, viewerId)})`;
+  const [page, { rows }] = await Promise.all([
+    listChannel(ctx, viewerId, 'wall', request),
+    ctx.db.execute<{ settled: boolean }>(sql`select exists ${friendIdsOf(viewerId)} or ${hasPosts} as settled`),
+  ]);
   return { ...page, emptyStart: !rows[0]?.settled };
 }
 
