@@ -1,26 +1,26 @@
 import { whep, whip } from '@kosher/sdk/live/signalling';
 import { liveRoutes } from '@kosher/types/live';
 import { expect, onTestFinished, test } from 'vitest';
-import { scratchFolder } from '../support/data-folder';
+import { startShared } from '../cluster/engines';
 import { newMember, refusalOf } from '../support/members';
-import { startPostgres } from '../support/postgres';
 import { spawnServer } from '../support/server-process';
 import { until } from '../support/until';
 import { startMediaMtx } from './mediamtx';
 import { packetHost, packetViewer } from './rtp-peers';
 import { enter, goLive, newFriend } from './stage';
 
-test('two API processes on PostgreSQL and MediaMTX agree on viewers, hearts and comments, and either can cut the picture', async () => {
-  const [postgres, mediaMtx] = [await startPostgres(), await startMediaMtx()];
-  const settings = { DATABASE_URL: postgres.url, MEDIAMTX_URL: mediaMtx.url, DATA_DIR: await scratchFolder() };
+test('two API processes on the standard engines agree on viewers, hearts and comments, and either can cut the picture', async () => {
+  const [shared, mediaMtx] = [await startShared(), await startMediaMtx()];
+  const settings = { ...shared.settings, MEDIAMTX_URL: mediaMtx.url };
   const servers = [await spawnServer(settings), await spawnServer(settings)] as const;
   onTestFinished(async () => {
-    for (const running of [...servers, mediaMtx, postgres]) await running.stop();
+    for (const running of [...servers, mediaMtx, shared]) await running.stop();
   });
 
   const { id, host } = await goLive(await newMember(servers[0]));
   const viewers = [];
-  for (const server of [...servers, ...servers, ...servers]) viewers.push(await enter(await newFriend(server, host), id));
+  for (const server of [...servers, ...servers, ...servers])
+    viewers.push(await enter(await newFriend(server, host), id));
   const everyone = [host, ...viewers];
   await Promise.all(
     viewers.map(async (viewer, at) => {
@@ -47,6 +47,7 @@ test('two API processes on PostgreSQL and MediaMTX agree on viewers, hearts and 
     await until(() => feed.sent > start + 25);
     return received() === before;
   }, 15_000);
+  await until(() => far.outcome() === 'LIVE_BANNED');
   expect(await refusalOf(packetViewer(whep(far.client.api, id)))).toBe('LIVE_BANNED');
   expect(await refusalOf(far.say('still here?'))).toBe('LIVE_BANNED');
 });

@@ -9,7 +9,6 @@ import { windowsBetween } from '../../src/policies/sabbath';
 import { SABBATH, WEEKDAY } from '../support/clock';
 import { makeFriends, newMember, newModerator, refusalOf, type Member } from '../support/members';
 import { bootServer, type TestServer } from '../support/server';
-import { until } from '../support/until';
 import { enter, goLive, newFriend } from './stage';
 
 let server: TestServer;
@@ -27,7 +26,9 @@ afterAll(() => server.stop());
 
 const soon = (read: () => unknown) => expect.poll(read, { timeout: 30_000, interval: 20 });
 const bellOf = async (member: Member) =>
-  (await member.call(notificationRoutes.list, {})).items.filter(({ targetType }) => targetType === 'live').map(({ kind }) => kind);
+  (await member.call(notificationRoutes.list, {})).items
+    .filter(({ targetType }) => targetType === 'live')
+    .map(({ kind }) => kind);
 
 async function decide(targetId: string, decision: 'approve' | 'remove') {
   const { items } = await moderator.call(moderationRoutes.queue, {});
@@ -45,7 +46,9 @@ async function withViewers() {
 test('friends are rung, counted once each, and see one exact total of hearts and a summary', async () => {
   const { id, host, a, b } = await withViewers();
   expect(await bellOf(a)).toEqual(['liveStarted']);
-  expect(await refusalOf(host.client.realtime.request(liveEvents.start, { title: 'again' }))).toBe('LIVE_ALREADY_RUNNING');
+  expect(await refusalOf(host.client.realtime.request(liveEvents.start, { title: 'again' }))).toBe(
+    'LIVE_ALREADY_RUNNING',
+  );
   expect(await refusalOf(a.client.realtime.request(liveEvents.start, { title: `ה${UNFIT}` }))).toBe('LIVE_UNFIT_TEXT');
   await soon(() => host.seated().viewers).toBe(2);
   expect((await host.call(liveRoutes.audience, { id })).items).toHaveLength(2);
@@ -150,7 +153,10 @@ test('a viewer banned or unfriended while offline gets nothing on return', async
   await host.room.restrict(a.id, 'banned');
   await host.call(peopleRoutes.unfriend, { id: b.id });
   const frames = [a.collect(liveFrame), b.collect(liveFrame)];
-  for (const [viewer, code] of [[a, 'LIVE_BANNED'], [b, 'NOT_FOUND']] as const) {
+  for (const [viewer, code] of [
+    [a, 'LIVE_BANNED'],
+    [b, 'NOT_FOUND'],
+  ] as const) {
     const socket = await viewer.connect();
     await soon(() => viewer.outcome()).toBe(code);
     expect(await refusalOf(viewer.say('hello'))).toBe(code);
@@ -176,7 +182,8 @@ test('sharing offers and reaches only friends of both the sharer and the host', 
 test('a webinar is listed, reminds once, starts, and is cancelled if it never does', async () => {
   const host = await newMember(server, { sabbathObserving: true });
   const friend = await newFriend(server, host);
-  const book = (scheduledFor: string) => host.call(liveRoutes.schedule, { title: 'וובינר', description: 'חינם', scheduledFor });
+  const book = (scheduledFor: string) =>
+    host.call(liveRoutes.schedule, { title: 'וובינר', description: 'חינם', scheduledFor });
   const inMinutes = (minutes: number) => new Date(Date.parse(WEEKDAY) + minutes * MINUTE).toISOString();
   expect(await refusalOf(book(inMinutes(-1)))).toBe('LIVE_BAD_TIME');
   expect(await refusalOf(book(SABBATH))).toBe('LIVE_DURING_REST');
@@ -213,7 +220,8 @@ test("the host's Sabbath ends the broadcast, and a viewer's ends their part", as
 
 test('a moderator joins only a reported broadcast, visibly, and can stop it; three reports hide it', async () => {
   const { id, host, a, b } = await withViewers();
-  const report = (member: Member) => member.call(moderationRoutes.report, { targetType: 'live', targetId: id, reason: 'unfit' });
+  const report = (member: Member) =>
+    member.call(moderationRoutes.report, { targetType: 'live', targetId: id, reason: 'unfit' });
   expect((await enter(moderator, id, true)).outcome()).toBe('NOT_FOUND');
   expect(await refusalOf(report(await newMember(server)))).toBe('NOT_FOUND');
   for (const member of [a, b, await newFriend(server, host)]) await report(member);
