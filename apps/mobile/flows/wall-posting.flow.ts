@@ -62,7 +62,7 @@ test('from an empty wall to an approved photo, its comments, a report and a remo
       .toBeGreaterThan(0);
   });
 
-  await test.step('wise, a comment, and a share that a stranger cannot open', async () => {
+  await test.step('wise, a comment, a share to a chat, and one on the wall that a stranger cannot open', async () => {
     await card(reader, words).getByRole('switch', { name: 'Wise' }).click();
     await expect(card(reader, words).getByRole('switch', { name: 'Wise 1' })).toBeChecked();
     await button(card(reader, words), 'Comment').click();
@@ -72,6 +72,9 @@ test('from an empty wall to an approved photo, its comments, a report and a remo
     await button(reader, 'Back').click();
     await expect(button(card(reader, words), 'Comment 1')).toBeVisible();
 
+    await button(card(reader, words), 'Share').click();
+    await reader.getByRole('dialog').getByRole('button', { name: 'Asher' }).click();
+    await expect(reader.getByText('Sent to')).toBeVisible();
     await button(card(reader, words), 'Share').click();
     await button(reader, 'Share on my wall').click();
     await reader.getByLabel('What would you like to share?').fill('Look at this');

@@ -10,7 +10,7 @@ import { fixedAccount } from './support/stand-in-client';
 jest.mock('expo-linking', () => ({ openURL: jest.fn() }));
 jest.mock('@react-native-community/datetimepicker', () => ({
   __esModule: true,
-  default: require('react-native').View,
+  default: jest.requireActual('react-native').View,
 }));
 jest.mock('../src/screens/media/MediaGallery', () => ({ MediaGallery: () => null }));
 

@@ -6,6 +6,7 @@ import { AFTER_SABBATH, SABBATH } from '../support/clock';
 import { makeFriends, newMember, newModerator, refusalOf, type Member } from '../support/members';
 import { decideOn, mayFetch, uploadPicture } from '../support/publishing';
 import { bootServer } from '../support/server';
+import { expectExactCounts } from './exact-counts';
 
 const server = await bootServer();
 afterAll(() => server.stop());
@@ -142,3 +143,5 @@ test("a block hides posts and comments both ways, and the Sabbath hides an obser
   await server.travel(AFTER_SABBATH);
   expect(await shown()).toEqual([true, 1]);
 });
+
+test('wise and comment counts stay exact under concurrent taps and deletions', () => expectExactCounts(server));

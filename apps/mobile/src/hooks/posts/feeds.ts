@@ -28,7 +28,7 @@ export function useWise(targetType: WiseTarget['targetType'], item: Written) {
   return {
     marked,
     count: item.wiseCount + Number(marked) - Number(item.markedWise),
-    toggle() {
+    toggle: () => {
       if (mark.isPending) return;
       tick();
       mark.mutate({ targetType, targetId: item.id, markedWise: !marked });
