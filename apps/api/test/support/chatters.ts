@@ -7,6 +7,7 @@ import { bytesSource } from '@kosher/sdk/media/sources';
 import { createTransfers } from '@kosher/sdk/media/transfers';
 import { memoryStore } from '@kosher/sdk/storage/memory';
 import type { Store } from '@kosher/sdk/storage/store';
+import { hasCode } from '@kosher/types/errors';
 import { scratchFolder } from './data-folder';
 import { folderFileStore } from './file-store';
 import { fixture } from './fixtures';
@@ -34,7 +35,8 @@ export async function startMessenger(id: string, client: Client, store: Store = 
   folders.push(files);
   const transfers = createTransfers(client, folderFileStore(files));
   const changes: ChatChange[] = [];
-  const onError = (error: unknown) => void failures.push(error);
+  // Tests take devices off the list, and fill their stores, in the middle of background work.
+  const onError = (error: unknown) => hasCode(error, 'DEVICE_NOT_LISTED', 'DEVICE_FULL') || failures.push(error);
   const messenger = createMessenger(client, { userId: id, deviceName: 'Test device', store, transfers, onError });
   messenger.onChange((change) => changes.push(change));
   const { actions, identity, state } = messenger;
