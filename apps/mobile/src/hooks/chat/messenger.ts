@@ -3,7 +3,7 @@ import type { IdentityActions, IdentityNotices, IdentityState } from '@kosher/sd
 import type { SharedService } from '@kosher/sdk/tabs/shared-service';
 import { createContext, useEffect, useEffectEvent, useSyncExternalStore } from 'react';
 import { useProvided, useWatch } from '../client';
-import type { ChatService } from './service';
+import type { ChatService, Functions } from './service';
 
 export const MessengerContext = createContext<SharedService<ChatService> | null>(null);
 
@@ -20,8 +20,8 @@ const STARTING: IdentityState = { status: 'loading' };
 const NO_NOTICES: IdentityNotices = { freshStart: null, newDevices: [], history: 'complete' };
 
 /** The same object and functions on every render. A call made while the messenger is starting waits for it. */
-export const useChatActions = (): ChatActions => useMessenger().actions;
-export const useIdentityActions = (): IdentityActions => useMessenger().actions;
+export const useChatActions = (): Functions<ChatActions> => useMessenger().actions;
+export const useIdentityActions = (): Functions<IdentityActions> => useMessenger().actions;
 
 export const useIdentityState = () => useWatch(useMessenger().view('identity')) ?? STARTING;
 export const useIdentityNotices = () => useWatch(useMessenger().view('notices')) ?? NO_NOTICES;

@@ -2,7 +2,8 @@ import type { ChatActions, ChatChange, MessengerState } from '@kosher/sdk/chat/t
 import type { IdentityActions, IdentityNotices, IdentityState } from '@kosher/sdk/identity/types';
 import type { Unsubscribe, Watchable } from '@kosher/sdk/observable';
 
-type Functions<Interface> = { [Name in keyof Interface]: Interface[Name] };
+/** The same members as plain functions, which may be taken off their object. */
+export type Functions<Interface> = { [Name in keyof Interface]: Interface[Name] };
 
 /** All of the messenger that screens use. One tab runs it, and the others reach it there. */
 export type ChatService = {

@@ -1,10 +1,11 @@
-import { useState } from 'react';
+import { use, useMemo, useState, type PropsWithChildren } from 'react';
 import { useTranslation } from 'react-i18next';
 import { TwoPanes } from '../../components/chat/TwoPanes';
 import { IconButton } from '../../components/ui/Button';
 import { useWideWindow } from '../../components/ui/Layout';
 import { Screen } from '../../components/ui/Screen';
 import { LockNotice } from '../../components/ui/States';
+import { ContributionsContext } from '../../contributions';
 import { useAppNavigation, type ScreenProps } from '../../destinations';
 import { ChatList } from './ChatList';
 import type { ChatPlace } from './ChatRows';
@@ -31,7 +32,17 @@ export function Chats() {
   ) : (
     <LockNotice icon="chatbubbles-outline" title={t('chat.chooseTitle')} body={t('chat.emptyBody')} />
   );
-  return <TwoPanes list={list} main={wide && main} />;
+  return <TwoPanes list={list} main={wide && <WithoutNotices>{main}</WithoutNotices>} />;
+}
+
+/** The list beside it already shows the strips that go under a header. */
+function WithoutNotices({ children }: PropsWithChildren) {
+  const areas = use(ContributionsContext);
+  const quiet = useMemo(
+    () => areas.map((area) => ({ ...area, slots: { ...area.slots, underHeader: undefined } })),
+    [areas],
+  );
+  return <ContributionsContext value={quiet}>{children}</ContributionsContext>;
 }
 
 export function Conversation({ route: { params }, navigation }: ScreenProps<'Conversation'>) {

@@ -15,7 +15,7 @@ import { showFailure, showToast } from '../../components/ui/Toast';
 import type { Intent } from '../../hooks/chat/compose';
 import { useChatActions } from '../../hooks/chat/messenger';
 import { useClient } from '../../hooks/client';
-import { ForwardSheet } from './ForwardSheet';
+import { PassOnSheet } from './PassOnSheet';
 
 interface MessageSheetProps {
   chat: Chat;
@@ -31,7 +31,7 @@ export function MessageSheet({ chat, message, onIntent, onClose }: MessageSheetP
   const [step, setStep] = useState<'choose' | 'forward' | 'report'>('choose');
   const { peerId, id, own, status, wise } = message;
 
-  if (step === 'forward') return <ForwardSheet message={message} onClose={onClose} />;
+  if (step === 'forward') return <PassOnSheet message={message} onClose={onClose} />;
   if (step === 'report')
     return (
       <ReportSheet

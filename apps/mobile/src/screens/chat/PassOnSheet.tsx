@@ -7,7 +7,7 @@ import { useTask } from '../../hooks/api';
 import { useChatActions } from '../../hooks/chat/messenger';
 import { PersonChooser } from './PersonChooser';
 
-export function ForwardSheet({ message, onClose }: { message: ChatMessage; onClose: () => void }) {
+export function PassOnSheet({ message, onClose }: { message: ChatMessage; onClose: () => void }) {
   const { t } = useTranslation();
   const { forward } = useChatActions();
   const task = useTask((toPeerId: string) => forward(message.peerId, message.id, toPeerId), {
