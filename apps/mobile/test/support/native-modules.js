@@ -17,3 +17,5 @@ jest.mock('expo-image-manipulator', () => ({
 }));
 jest.mock('expo-video-thumbnails', () => ({ getThumbnailAsync: jest.fn() }));
 jest.mock('expo-sharing', () => ({ shareAsync: jest.fn(async () => undefined) }));
+jest.mock('react-native-pdf', () => require('react-native').View);
+jest.mock('react-native-webrtc', () => ({ RTCView: require('react-native').View, mediaDevices: {} }));
