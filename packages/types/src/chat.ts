@@ -8,6 +8,8 @@ import { person } from './users';
 
 /** Envelopes in one fetch, acknowledgement or vault page. */
 export const MAIL_SLICE = 100;
+/** A device acknowledges pushed mail at most this often. */
+export const ACKNOWLEDGE_EVERY_MS = 250;
 export const MOST_REPORTED = 10;
 export const MOST_SEQS = 1_000;
 

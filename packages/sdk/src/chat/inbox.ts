@@ -1,6 +1,7 @@
 import { chatEvents, MAIL_SLICE, type Delivery } from '@kosher/types/chat';
 import { hasCode } from '@kosher/types/errors';
 import { Turns } from '../identity/turns';
+import { Acknowledgements } from './acknowledgements';
 import { applyNote, chatFor, placeOf } from './apply';
 import { withdrawMessage } from './history-changes';
 import { dropOldLanes, InLanes } from './in-lanes';
@@ -33,12 +34,15 @@ export class Inbox {
   private scheduled = false;
   private tidied = false;
   private readonly turns = new Turns();
+  private readonly acknowledgements: Acknowledgements;
 
   constructor(
     private readonly shop: Workshop,
     private readonly repairs: Repairs,
     private readonly reviews: Reviews,
-  ) {}
+  ) {
+    this.acknowledgements = new Acknowledgements(shop);
+  }
 
   /** With no items, the mailbox is fetched. */
   receive(items: Delivery[]) {
@@ -91,9 +95,7 @@ export class Inbox {
   }
 
   private async takePushed(count: number) {
-    await this.take(this.pushed.splice(0, count), (positions) =>
-      this.shop.inBackground(() => this.acknowledge(positions)),
-    );
+    await this.take(this.pushed.splice(0, count), (positions) => this.acknowledgements.soon(positions));
   }
 
   private async fetchAll() {
@@ -101,6 +103,7 @@ export class Inbox {
     this.behind = false;
     this.pushed = this.pushed.filter(isPassing);
     const waiting = new Set(this.pushed);
+    await this.acknowledgements.now();
     for (let full = true; full;) {
       shop.requireOnline();
       const { items } = await shop.client.realtime.request(chatEvents.fetch, {});
@@ -110,7 +113,7 @@ export class Inbox {
         ...this.pull((early) => isPassing(early) && early.laneId === item.laneId && early.index < item.index),
         item,
       ]);
-      await this.take(merged, (positions) => this.acknowledge(positions));
+      await this.take(merged, (positions) => this.acknowledgements.now(positions));
     }
     await this.take(
       this.pull((item) => waiting.has(item)),
@@ -126,11 +129,6 @@ export class Inbox {
     const pulled = this.pushed.filter(which);
     this.pushed = this.pushed.filter((item) => !pulled.includes(item));
     return pulled;
-  }
-
-  private async acknowledge(positions: number[]) {
-    this.shop.requireOnline();
-    await this.shop.client.realtime.request(chatEvents.acknowledge, { positions });
   }
 
   private async take(items: Delivery[], acknowledge: (positions: number[]) => unknown) {
