@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto';
+import { createClient, memoryTokenStore } from '@kosher/sdk/client';
 import { liveRoutes } from '@kosher/types/live';
 import { liveEvents, liveFrame } from '@kosher/types/live-room';
 import { moderationRoutes } from '@kosher/types/moderation';
@@ -235,4 +236,18 @@ test('a moderator joins only a reported broadcast, visibly, and can stop it; thr
   await soon(() => [back.seated().stage.moderatorPresent, back.seated().viewers]).toEqual([true, 1]);
   await moderator.client.realtime.request(liveEvents.stop, { id });
   await soon(() => host.room.state.get()).toMatchObject({ phase: 'ended', summary: { reason: 'moderator' } });
+});
+
+test("a host's second device takes over, and a viewer on two devices counts once", async () => {
+  const { id, host, a } = await withViewers();
+  async function secondDevice({ username, password, ...member }: Member) {
+    const client = createClient(server.url, memoryTokenStore());
+    await client.auth.signIn({ username, password });
+    client.realtime.start();
+    return enter({ ...member, username, password, client }, id);
+  }
+  expect((await secondDevice(a)).seated().viewers).toBe(2);
+  expect((await secondDevice(host)).seated()).toMatchObject({ role: 'host', stage: { hostAway: false } });
+  await soon(() => [host.outcome(), a.outcome()]).toEqual(['displaced', 'seated']);
+  expect(await refusalOf(host.client.realtime.request(liveEvents.pulse, { id }))).toBe('LIVE_NOT_JOINED');
 });
