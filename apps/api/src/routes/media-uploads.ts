@@ -93,6 +93,8 @@ export const uploadEndpoints = [
   }),
   endpoint(uploadRoutes.append, async ({ ctx, actor, request, response }, { key }) => {
     await ownUpload(ctx, actor.userId, key);
+    // tus takes the id from the end of the address, query included, so it is shown only the key that was checked.
+    request.url = request.originalUrl = `${UPLOADS_PATH}/${key}`;
     await tusOf(ctx).handle(request, response);
   }),
   endpoint(uploadRoutes.finish, ({ ctx, actor }, { key }) => finishUpload(ctx, actor.userId, key)),

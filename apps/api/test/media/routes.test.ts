@@ -124,6 +124,9 @@ test('a standard tus client can upload, and only its own account can touch the u
   expect(await append(0, 'hello')).toBe('allowed');
   expect((await owner.client.api.send({ method: 'HEAD', url: path })).headers['upload-offset']).toBe('5');
   expect(await append(5, 'thief', reader)).toBe('MEDIA_NOT_UPLOADED');
+  const decoy = String((await begin(10, {}, reader)).headers.location).replace('/api/v1', '');
+  const sly = { method: 'PATCH', url: `${decoy}?/${key}`, data: 'thief', headers: { ...tus, 'upload-offset': 5 } };
+  expect(await refusalOf(reader.client.api.send(sly))).toBe('UPLOAD_INTERRUPTED');
   expect(await refusalOf(begin(10, { key }, reader))).toBe('CONFLICT');
   expect(await append(2, 'wrong')).toBe('UPLOAD_INTERRUPTED');
   expect(await append(5, 'far too long')).toBe('INVALID_INPUT');

@@ -37,8 +37,8 @@ export async function downloadInParts(bench: Workbench, incoming: Incoming, { si
   async function fetchRange({ offset, length }: Part): Promise<Bytes> {
     const headers = { range: `bytes=${offset}-${offset + length - 1}` };
     const request = { method: 'GET', baseURL: '', url: link.url, responseType: 'arraybuffer' as const, headers };
-    const { data } = await sendPart(bench, request, signal, (moved) => report((offset + moved) / size));
-    const bytes = new Uint8Array(data as ArrayBuffer);
+    const reply = await sendPart(bench, request, signal, (moved) => report((offset + moved) / size));
+    const bytes = new Uint8Array(reply.data as ArrayBuffer);
     if (bytes.length !== length) throw new CodedError('DOWNLOAD_DAMAGED');
     return bytes;
   }

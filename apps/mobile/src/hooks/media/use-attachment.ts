@@ -33,7 +33,7 @@ export function useAttachment(attachment: Attachment) {
     file,
     state,
     download,
-    cancel() {
+    cancel: () => {
       stopped.add(mediaId);
       transfers.cancel(mediaId);
     },

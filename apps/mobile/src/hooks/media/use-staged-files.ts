@@ -24,9 +24,9 @@ interface Staging<Result> {
   kinds?: readonly MediaKind[];
   initial?: StagedFile<Result>[];
   /** Encrypts or uploads. After a temporary failure it runs again with the same id. */
-  finish(id: string, file: Prepared, options: TransferOptions): Promise<Result>;
+  finish: (id: string, file: Prepared, options: TransferOptions) => Promise<Result>;
   /** The user took a finished file out, or left without using it. */
-  drop?(result: Result): void;
+  drop?: (result: Result) => void;
 }
 
 /** Files on their way into a message or a post: picked, prepared one at a time, then finished. */

@@ -12,20 +12,28 @@ export function useVideo(file: Pick<Openable, 'show'>, firstUri: string, scope: 
   const show = useEffectEvent(file.show);
 
   useEffect(() => {
-    let [uri, position] = [firstUri, 0];
+    let [uri, position, started] = [firstUri, 0, false];
+    // Not before it is ready: in a browser, expo-video leaves a failed `play` as an uncaught error.
+    function start() {
+      if (!started) player.play();
+      started = true;
+    }
+
     async function renew() {
       const fresh = uri.startsWith('http') ? (await show()).uri : uri;
       if (fresh === uri) throw new CodedError('MEDIA_UNPLAYABLE');
       const resumeAt = player.currentTime || position;
       await player.replaceAsync((uri = fresh));
       player.currentTime = resumeAt;
-      player.play();
+      started = false;
+      if (player.status === 'readyToPlay') start();
     }
 
     const listeners = [
       player.addListener('timeUpdate', ({ currentTime }) => (position = currentTime || position)),
       player.addListener('statusChange', ({ status }) => {
         if (status === 'error') renew().catch(setError);
+        if (status === 'readyToPlay') start();
         // The server never saw a chat's video, and its stated length is only the sender's word.
         if (status !== 'readyToPlay' || uri.startsWith('http')) return;
         Promise.resolve(player.duration)
@@ -34,7 +42,7 @@ export function useVideo(file: Pick<Openable, 'show'>, firstUri: string, scope: 
       }),
     ];
     silenceSounds();
-    player.play();
+    if (player.status === 'readyToPlay') start();
     return () => listeners.forEach((listener) => listener.remove());
   }, [player, firstUri, scope]);
 

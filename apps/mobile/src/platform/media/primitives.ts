@@ -4,7 +4,7 @@ import * as Native from 'expo-crypto';
 
 // Chunks are views of a larger buffer. Native code gets a buffer of their own.
 const own = (bytes: Uint8Array) => new Uint8Array(bytes);
-const keyOf = async (key: Uint8Array) => (await Native.AESEncryptionKey.import(own(key))) as Native.AESEncryptionKey;
+const keyOf = (key: Uint8Array) => Native.AESEncryptionKey.import(own(key));
 
 const nativePrimitives: Primitives = {
   async encrypt(key, nonce, plain) {
