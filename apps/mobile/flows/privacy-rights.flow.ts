@@ -24,7 +24,8 @@ test('an account that used every feature exports its data, then is deleted', asy
   await signIn(page, user);
   await connectWithCode(page, user.recoveryCode);
   await page.getByRole('tab', { name: 'Chats' }).click();
-  await expect(page.getByText(friend.username).first()).toBeVisible();
+  await page.getByRole('button', { name: friend.username }).first().click();
+  await expect(page.getByRole('log').getByText('a reply')).toBeVisible();
 
   await page.goto('/privacy/export');
   await page.getByLabel('Password', { exact: true }).fill('wrong');

@@ -50,6 +50,9 @@ export class Gateway {
     const actor = await identify(this.ctx, socket.handshake.auth.token);
     await this.ctx.limiter.spend(HANDSHAKES, actor.userId);
     socket.data = actor;
+    // The opening request and its headers would otherwise be kept for as long as the socket.
+    Object.assign(socket.handshake, { headers: {}, auth: {} });
+    Object.assign(socket.conn, { request: undefined });
   }
 
   private welcome(socket: Socket, actor: Actor) {

@@ -15,6 +15,7 @@ import { stampFor } from './stamps';
 import { envelopesOf, storeSends, type AdmittedSend, type StoredSend } from './store-sends';
 
 const LARGEST_BATCH = 256;
+const BATCHES_AT_ONCE = 3;
 const NEW_CHATS = {
   regular: { name: 'new chats', points: 30, seconds: 86_400 },
   business: { name: 'new chats of a business', points: 10, seconds: 86_400 },
@@ -137,13 +138,26 @@ async function commitBatch(ctx: Context, requests: Request[]): Promise<(Placed |
   return results;
 }
 
-const sendBatcher = resource((ctx) => new Batcher((requests: Request[]) => commitBatch(ctx, requests), LARGEST_BATCH));
+// While PostgreSQL commits one batch, this process prepares the next. The embedded database runs one at a time anyway.
+const sendBatchers = resource((ctx) =>
+  Array.from(
+    { length: ctx.config.DATABASE_URL ? BATCHES_AT_ONCE : 1 },
+    () => new Batcher((requests: Request[]) => commitBatch(ctx, requests), LARGEST_BATCH),
+  ),
+);
+
+/** Both directions of a chat share a batcher, so its pushes leave in the order of its commits. */
+function batcherFor(ctx: Context, senderId: string, recipientId: string) {
+  const batchers = sendBatchers(ctx);
+  const spread = (id: string) => parseInt(id.slice(-4), 16);
+  return batchers[(spread(senderId) + spread(recipientId)) % batchers.length] as (typeof batchers)[number];
+}
 
 /** Resolves after the commit. Its effects are safe to repeat, and the sender repeats a send until it is answered. */
 export async function sendMessage(ctx: Context, actor: Actor, send: Send): Promise<Acceptance> {
   const size = send.envelopes.reduce((sum, { body }) => sum + body.length, 0);
   if (size > LARGE_SEND) await ctx.limiter.spend(LARGE_SENDS, actor.userId, Math.ceil(size / 1000));
-  const placed = await sendBatcher(ctx).add({ actor, send });
+  const placed = await batcherFor(ctx, actor.userId, send.to).add({ actor, send });
   if (send.purpose !== 'message' && send.purpose !== 'passing') await applyEffects(ctx, actor.userId, send, placed);
   return placed;
 }
