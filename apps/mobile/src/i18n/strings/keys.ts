@@ -16,7 +16,7 @@ export const keys = {
   ],
 
   code: ['קוד שחזור', 'Recovery code'],
-  codeHint: ['42 ספרות, עם רווחים או בלעדיהם', '42 digits, with or without spaces'],
+  codeHint: ['42 ספרות, משמאל לימין, עם רווחים או בלעדיהם', '42 digits, with or without spaces'],
   codeAndBackup: ['קוד שחזור וגיבוי', 'Recovery code and backup'],
   saveCodeTitle: ['שמרו את קוד השחזור', 'Save your recovery code'],
   saveCodeBody: [
@@ -50,7 +50,7 @@ export const keys = {
   askApproval: ['אישור ממכשיר אחר', 'Approve from another device'],
   askApprovalDetail: ['טלפון או מחשב שכבר מחובר לחשבון', 'A phone or computer that is already signed in'],
   approvalSteps: [
-    'במכשיר המחובר פתחו את ההגדרות, בחרו ״מכשירים״ ואז ״חיבור מכשיר חדש״, והקלידו את הספרות האלה.',
+    'במכשיר המחובר פתחו את ההגדרות, בחרו ״מכשירים״ ואז ״חיבור מכשיר חדש״, והקלידו את הספרות האלה, משמאל לימין.',
     'On the signed-in device open Settings, choose Devices, then Connect a new device, and type these digits.',
   ],
   approvalDigits: ['הספרות שבמכשיר החדש', 'Digits on the new device'],
@@ -90,7 +90,7 @@ export const keys = {
   takeoverMine: ['זה אני', 'That was me'],
 
   notConnected: ['הצ׳אטים אינם מחוברים במכשיר הזה', 'Chats are not connected on this device'],
-  newDevice: ['מכשיר חדש חובר לחשבון: {{names}}', 'A new device was connected: {{names}}'],
+  newDevice: ['מכשיר חדש חובר לחשבון', 'A new device was connected'],
   restoring: ['משחזרים את הצ׳אטים…', 'Bringing back your chats…'],
   restoreInterrupted: ['שחזור הצ׳אטים לא הושלם', 'Not all of your chats are back yet'],
   takeoverPending: ['בקשה לאיפוס הצ׳אטים ממתינה', 'A request to reset your chats is waiting'],

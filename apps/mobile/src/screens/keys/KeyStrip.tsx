@@ -16,6 +16,7 @@ import { themedStyles } from '../../themes/theme';
 interface Notice {
   icon: IconName;
   label: string;
+  detail?: string;
   onPress?: () => void;
   dismissible?: boolean;
 }
@@ -31,8 +32,8 @@ function useNotice(): Notice | null {
   if (status !== 'ready') return { icon: 'chatbubbles-outline', label: t('keys.notConnected'), onPress: reopen };
   if (freshStart) return { icon: 'warning-outline', label: t('keys.takeoverPending'), onPress: reopen };
   if (newDevices.length > 0) {
-    const label = t('keys.newDevice', { names: newDevices.map(isolate).join(' · ') });
-    return { icon: 'laptop-outline', label, dismissible: true, onPress: () => navigation.navigate('Devices') };
+    const words = { label: t('keys.newDevice'), detail: newDevices.map(isolate).join(' · ') };
+    return { icon: 'laptop-outline', ...words, dismissible: true, onPress: () => navigation.navigate('Devices') };
   }
   if (history === 'complete') return null;
   if (history === 'restoring') return { icon: 'cloud-download-outline', label: t('keys.restoring') };
