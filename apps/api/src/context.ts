@@ -66,7 +66,7 @@ export async function openContext(config: Config, options: ContextOptions = {}):
     async close() {
       await ctx.resources.close();
       await database.close();
-      cluster?.close();
+      await cluster?.close();
     },
   };
 }

@@ -16,6 +16,8 @@ export interface RawSql {
   query<Row>(text: string, values?: unknown[], name?: string): Promise<Row[]>;
   /** Several statements without parameters. Gives the rows of the last one. */
   script(text: string): Promise<unknown[]>;
+  /** Runs start-up work while no other process runs any. */
+  alone(work: () => Promise<void>): Promise<void>;
 }
 
 export interface OpenDatabase {

@@ -17,6 +17,7 @@ export async function openEmbedded(dataDir: string): Promise<OpenDatabase> {
     db,
     sql: {
       query: async <Row>(text: string, values?: unknown[]) => (await engine.query<Row>(text, values)).rows,
+      alone: (work) => work(),
       script: async (text) => (await engine.exec(text)).at(-1)?.rows ?? [],
     },
     async close() {

@@ -5,13 +5,13 @@ import type { Logger } from 'pino';
 import { paths } from '../paths';
 import type { OpenDatabase } from './database';
 
-const MIGRATION_LOCK = 613;
+const START_UP_LOCK = 613;
 
-async function migrateAlone(pool: pg.Pool) {
+async function alone(pool: pg.Pool, work: () => Promise<void>) {
   const connection = await pool.connect();
   try {
-    await connection.query('select pg_advisory_lock($1)', [MIGRATION_LOCK]);
-    await migrate(drizzle(connection), { migrationsFolder: paths.migrations });
+    await connection.query('select pg_advisory_lock($1)', [START_UP_LOCK]);
+    await work();
   } finally {
     // Closing the connection releases its lock.
     connection.release(true);
@@ -22,13 +22,14 @@ export async function openPostgres(connectionString: string, logger: Logger): Pr
   const pool = new pg.Pool({ connectionString, max: 16, connectionTimeoutMillis: 5_000 });
   const lost = (err: Error) => logger.warn({ err }, 'A database connection was lost');
   pool.on('error', lost).on('connect', (connection) => connection.on('error', lost));
-  await migrateAlone(pool);
+  await alone(pool, () => migrate(drizzle(pool), { migrationsFolder: paths.migrations }));
   return {
     db: drizzle(pool, { casing: 'snake_case' }),
     sql: {
       query: async <Row>(text: string, values?: unknown[], name?: string) =>
         (await pool.query({ text, values, name })).rows as Row[],
       script: async (text) => [await pool.query<object>(text)].flat().at(-1)?.rows ?? [],
+      alone: (work) => alone(pool, work),
     },
     close: () => pool.end(),
   };

@@ -2,7 +2,7 @@ import type { Context } from '../context';
 import type { RawSql } from './database';
 
 const refuse = () => Promise.reject(new Error('Inside a transaction, use its db.'));
-const noRawSql: RawSql = { query: refuse, script: refuse };
+const noRawSql: RawSql = { query: refuse, script: refuse, alone: refuse };
 
 /**
  * Runs `work` in one transaction, and holds back what it broadcasts until the commit.

@@ -11,10 +11,14 @@ export async function startJobs(ctx: Context, jobs: Job[]) {
   });
   const boss = new PgBoss({ db: { executeSql } });
   boss.on('error', (err) => ctx.logger.error({ err }, 'The job queue failed'));
+  // Two processes that create queues at once deadlock in PostgreSQL.
+  await ctx.sql.alone(async () => {
   await boss.start();
   for (const job of jobs) {
     await boss.createQueue(job.name, { name: job.name, policy: 'stately', retryLimit: 3, retryDelay: 60 });
     await boss.schedule(job.name, job.cron, {}, { tz: 'Asia/Jerusalem' });
+}});
+for (const job of jobs) {
     await boss.work(job.name, { pollingIntervalSeconds: 15 }, async () => {
       try {
         await job.run(ctx);

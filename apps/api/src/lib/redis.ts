@@ -1,4 +1,5 @@
 import { once } from 'node:events';
+import { setTimeout as sleep } from 'node:timers/promises';
 import { createAdapter } from '@socket.io/redis-adapter';
 import { Redis } from 'ioredis';
 import type { Logger } from 'pino';
@@ -7,7 +8,31 @@ import type { SocketServer } from './broadcaster';
 export interface SharedState {
   /** Fails at once while Redis is down, so that callers can fall back. */
   commands: Redis;
-  close(): void;
+  close(): Promise<void>;
+}
+
+const MOST_QUEUED = 10_000;
+const FLUSH_MS = 1_000;
+
+/** What the adapter publishes through. The queue bridges a short break, and cannot fill the memory in a long one. */
+function withBoundedQueue(publisher: Redis) {
+  let queued = 0;
+  publisher.on('ready', () => (queued = 0));
+  return {
+    on: publisher.on.bind(publisher),
+    off: publisher.off.bind(publisher),
+    listenerCount: publisher.listenerCount.bind(publisher),
+    publish(channel: string, message: string | Buffer) {
+      if (publisher.status !== 'ready' && ++queued > MOST_QUEUED) return;
+      publisher.publish(channel, message).catch(() => undefined);
+    },
+  };
+}
+
+/** The adapter does not wait for its last commands, and cutting one off is an unhandled rejection. */
+async function flushAndClose(client: Redis) {
+  if (client.status === 'ready') await Promise.race([client.ping().catch(() => undefined), sleep(FLUSH_MS)]);
+  client.disconnect();
 }
 
 /** Joins this process's sockets to those of the others. */
@@ -20,7 +45,9 @@ export async function joinCluster(url: string, io: SocketServer, logger: Logger)
   // Each failed attempt to reconnect is an error event, so only the loss itself is logged.
   for (const client of clients) client.on('error', () => undefined);
   await Promise.all(clients.map((client) => once(client, 'ready')));
-  io.adapter(createAdapter(publisher, subscriber));
+  io.adapter(createAdapter(withBoundedQueue(publisher), subscriber));
+  // Once this is answered, the adapter's subscriptions are in place.
+  await subscriber.ping();
 
   let lost = false;
   subscriber.on('reconnecting', () => {
@@ -35,5 +62,5 @@ export async function joinCluster(url: string, io: SocketServer, logger: Logger)
       () => undefined,
     );
   });
-  return { commands, close: () => clients.forEach((client) => client.disconnect()) };
+  return { commands, close: async () => void (await Promise.all(clients.map(flushAndClose))) };
 }

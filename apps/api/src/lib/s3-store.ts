@@ -6,7 +6,7 @@ import type { MediaStore } from './media-store';
 
 /** `url` is `http(s)://key:secret@host/bucket`, and may end in `?region=…`. */
 async function connect(url: URL) {
-  const s3 = await import('@aws-sdk/client-s3');
+  const s3 = await import('./s3-sdk');
   const client = new s3.S3Client({
     endpoint: url.origin,
     region: url.searchParams.get('region') ?? 'us-east-1',

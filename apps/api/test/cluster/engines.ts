@@ -97,15 +97,23 @@ export async function startCoturn() {
   return { ...(await startEngine('turnserver', flags, port)), url: `turn:127.0.0.1:${port}`, secret };
 }
 
+type Stoppable = { stop(): Promise<unknown> };
+const starting: Promise<Stoppable>[] = [];
+
+/** Notes something for `stopAll`, so that none is left running when another fails to start. */
+export function kept<Started extends Stoppable>(start: Promise<Started>) {
+  starting.push(start);
+  return start;
+}
+
+export async function stopAll() {
+  for (const start of starting.splice(0).reverse()) await (await start.catch(() => null))?.stop();
+}
+
 /** What API processes share: PostgreSQL, Valkey, a secret and a data folder. */
 export async function startShared() {
-  const [postgres, valkey, DATA_DIR] = await Promise.all([startPostgres(), startValkey(), scratchFolder()]);
-  return {
-    postgres,
-    valkey,
-    settings: { DATA_DIR, DATABASE_URL: postgres.url, REDIS_URL: valkey.url, SERVER_SECRET: newSecret() },
-    async stop() {
-      await Promise.all([postgres.stop(), valkey.stop(), rm(DATA_DIR, { recursive: true, force: true })]);
-    },
-  };
+  const folder = scratchFolder().then((path) => ({ path, stop: () => rm(path, { recursive: true, force: true }) }));
+  const [{ path }, postgres, valkey] = await Promise.all([kept(folder), kept(startPostgres()), kept(startValkey())]);
+  const settings = { DATA_DIR: path, DATABASE_URL: postgres.url, REDIS_URL: valkey.url, SERVER_SECRET: newSecret() };
+  return { postgres, valkey, settings };
 }

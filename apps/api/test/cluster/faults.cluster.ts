@@ -10,7 +10,7 @@ import { newMember, refusalOf } from '../support/members';
 import { freePort, spawnServer } from '../support/server-process';
 import { until } from '../support/until';
 import { friendsApart, queueDocument, receivesWhole } from './apart';
-import { startShared } from './engines';
+import { kept, startShared, stopAll } from './engines';
 
 const PATIENCE_MS = 120_000;
 const MOST_ROUNDS = 1_500;
@@ -21,7 +21,10 @@ const servers = [];
 const ports = [];
 // The faults fill the log with errors, and that is as it should be.
 const settings = () => ({ ...shared.settings, RATE_LIMIT_FACTOR: '100', LOG_LEVEL: 'silent' });
-const launch = async (side) => void (servers[side] = await spawnServer({ ...settings(), PORT: `${(ports[side] ??= await freePort())}` }));
+async function launch(side) {
+  ports[side] ??= await freePort();
+  servers[side] = await kept(spawnServer({ ...settings(), PORT: `${ports[side]}` }));
+}
 const healthOf = async ({ url }) => (await fetch(`${url}/health`)).json();
 
 beforeAll(async () => {
@@ -29,10 +32,7 @@ beforeAll(async () => {
   await Promise.all([0, 1].map(launch));
 });
 afterEach(async () => expect(await stopChatters()).toEqual([]));
-afterAll(async () => {
-  await Promise.all(servers.map((server) => server.stop()));
-  await shared?.stop();
-});
+afterAll(stopAll);
 
 /** Pairs write to each other across the processes, and a viewer on each taps hearts, until it is told to finish. */
 async function startLoad() {

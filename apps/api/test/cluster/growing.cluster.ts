@@ -9,12 +9,12 @@ import { freePort } from '../support/server-process';
 import { bootServer } from '../support/server';
 import { until } from '../support/until';
 import { friendsApart, queueDocument, receivesWhole } from './apart';
-import { startSeaweed, startShared } from './engines';
+import { kept, startSeaweed, startShared, stopAll } from './engines';
 
 let shared, seaweed;
-beforeAll(async () => void ([shared, seaweed] = await Promise.all([startShared(), startSeaweed()])), 300_000);
+beforeAll(async () => void ([shared, seaweed] = await Promise.all([startShared(), kept(startSeaweed())])), 300_000);
 afterEach(async () => expect(await stopChatters()).toEqual([]));
-afterAll(() => Promise.all([shared?.stop(), seaweed?.stop()]));
+afterAll(stopAll);
 
 // The secret comes from the shared data folder, where a restore puts it.
 const engines = () => ({ ...shared.settings, SERVER_SECRET: '', S3_URL: seaweed.url });

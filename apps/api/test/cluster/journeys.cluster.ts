@@ -1,7 +1,7 @@
 import { setTimeout as sleep } from 'node:timers/promises';
 import { whep, whip } from '@kosher/sdk/live/signalling';
 import { callEnded, callInvited, callRequests } from '@kosher/types/calls';
-import { liveEvents } from '@kosher/types/live-room';
+import { liveRoutes } from '@kosher/types/live';
 import { privacyRoutes } from '@kosher/types/privacy';
 import { profileRoutes } from '@kosher/types/profile';
 import { cleanup } from 'node-datachannel';
@@ -14,7 +14,7 @@ import { newMember, refusalOf } from '../support/members';
 import { freePort, spawnServer } from '../support/server-process';
 import { until } from '../support/until';
 import { friendsApart, queueDocument, receivesWhole } from './apart';
-import { startCoturn, startSeaweed, startShared } from './engines';
+import { kept, startCoturn, startSeaweed, startShared, stopAll } from './engines';
 import { relayedCall } from './relayed-call';
 
 let shared, seaweed, mediaMtx, coturn, servers, metricsUrl;
@@ -22,9 +22,9 @@ let shared, seaweed, mediaMtx, coturn, servers, metricsUrl;
 beforeAll(async () => {
   [shared, seaweed, mediaMtx, coturn] = await Promise.all([
     startShared(),
-    startSeaweed(),
-    startMediaMtx(),
-    startCoturn(),
+    kept(startSeaweed()),
+    kept(startMediaMtx()),
+    kept(startCoturn()),
   ]);
   const settings = {
     ...shared.settings,
@@ -37,14 +37,10 @@ beforeAll(async () => {
   const METRICS_PORT = `${await freePort()}`;
   metricsUrl = `http://127.0.0.1:${METRICS_PORT}/metrics`;
   // Together, so that they race to migrate the empty database.
-  servers = await Promise.all([spawnServer({ ...settings, METRICS_PORT }), spawnServer(settings)]);
+  servers = await Promise.all([{ ...settings, METRICS_PORT }, settings].map((own) => kept(spawnServer(own))));
 }, 300_000);
 afterEach(async () => expect(await stopChatters()).toEqual([]));
-afterAll(async () => {
-  await Promise.all(servers?.map((server) => server.stop()) ?? []);
-  await Promise.all([shared, seaweed, mediaMtx, coturn].map((engine) => engine?.stop()));
-  cleanup();
-});
+afterAll(() => stopAll().then(cleanup));
 
 test('chat and a download cross processes, and a deletion reaches sockets and files everywhere', async () => {
   const [a, b] = await friendsApart(servers);
@@ -114,7 +110,7 @@ test('a broadcast through MediaMTX reaches a viewer on the other process, and th
   viewer.room.hearts.tap();
   await viewer.say('יישר כוח');
   await until(() => host.room.hearts.shown.get() === 1 && host.bodies().includes('יישר כוח'));
-  await host.client.realtime.request(liveEvents.end, { id });
+  await host.call(liveRoutes.end, { id });
   await until(() => viewer.outcome() !== 'seated');
   expect(viewer.outcome()).toBe('ended');
 });

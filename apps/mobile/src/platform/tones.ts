@@ -15,5 +15,6 @@ export function startTone(name: ToneName): () => void {
     Vibration.cancel();
     player.pause();
     player.remove();
+    player.release();
   };
 }
