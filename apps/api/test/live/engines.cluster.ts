@@ -1,7 +1,7 @@
 import { whep, whip } from '@kosher/sdk/live/signalling';
 import { liveRoutes } from '@kosher/types/live';
 import { expect, onTestFinished, test } from 'vitest';
-import { startShared } from '../cluster/engines';
+import { startShared, stopAll } from '../cluster/engines';
 import { newMember, refusalOf } from '../support/members';
 import { spawnServer } from '../support/server-process';
 import { until } from '../support/until';
@@ -14,7 +14,8 @@ test('two API processes on the standard engines agree on viewers, hearts and com
   const settings = { ...shared.settings, MEDIAMTX_URL: mediaMtx.url };
   const servers = [await spawnServer(settings), await spawnServer(settings)] as const;
   onTestFinished(async () => {
-    for (const running of [...servers, mediaMtx, shared]) await running.stop();
+    for (const running of [...servers, mediaMtx]) await running.stop();
+    await stopAll();
   });
 
   const { id, host } = await goLive(await newMember(servers[0]));
