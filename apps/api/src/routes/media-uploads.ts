@@ -37,7 +37,11 @@ function refusalFor(ctx: Context, error: Error | { status_code: number; body: st
     return { status: error.status_code, refusal: new CodedError('UPLOAD_INTERRUPTED') };
   }
   if ('status_code' in error) {
-    return { status: error.status_code, refusal: new CodedError('INVALID_INPUT', undefined, error.body.trim()) };
+    // tus answers 501 to a header of an extension that is not offered, which is the caller's mistake.
+    return {
+      status: error.status_code === 501 ? 400 : error.status_code,
+      refusal: new CodedError('INVALID_INPUT', undefined, error.body.trim()),
+    };
   }
   const refusal = toRefusal(ctx.logger, 'tus upload', error);
   return { status: refusal.status, refusal };

@@ -59,6 +59,7 @@ export const mediaEndpoints = [
         'content-type': file.type,
         // Whatever the file holds, it gets no script and not our origin.
         'content-security-policy': "sandbox; default-src 'none'",
+        'x-content-type-options': 'nosniff',
         'cache-control': hasThumbnail(file) ? `private, max-age=${PASS_STEP / 1000}` : 'no-store, no-transform',
       });
 
