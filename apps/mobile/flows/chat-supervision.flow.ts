@@ -84,6 +84,8 @@ test('strangers, unfit words, reviewed pictures, reports and the locked picture 
     });
     await expect(bubble('Removed by a moderator')).toBeVisible();
     await seller.sees(rivka, rude, ({ content }) => content.kind === 'gone');
+    const { items } = await staff.call(moderationRoutes.words, {});
+    await staff.call(moderationRoutes.deleteWord, { id: items.find(({ term }) => term === 'zorblat').id });
   });
 
   await test.step('the sender is told how pictures arrive, and keeps what was refused', async () => {
