@@ -60,10 +60,13 @@ test('a member asks for a correction, and a moderator enrols a second factor to 
   newUser,
 }) => {
   const [member, staff] = await Promise.all([newUser(), newUser({ displayName: 'The moderator' })]);
+  await server.ctx.sql.query(`update users set notice_version = 'older' where id = $1`, [member.id]);
   await member.page.goto('/privacy');
+  await member.page.getByRole('button', { name: 'I have read it and agree' }).click();
+  await expect(member.page.getByText('The privacy notice has changed')).toBeHidden();
   await member.page.getByRole('switch', { name: /Crash reports/ }).click();
   await member.page.getByRole('button', { name: 'Consent history' }).click();
-  await expect(member.page.getByText('Given')).toHaveCount(3);
+  await expect(member.page.getByText('Given')).toHaveCount(4);
   await member.page.goto('/privacy/corrections');
   await member.page.getByLabel('What should be corrected?').fill('My joining date');
   await member.page.getByRole('button', { name: 'Send' }).click();

@@ -5,6 +5,8 @@ export const privacy = {
   centre: ['מרכז הפרטיות', 'Privacy centre'],
   yourData: ['המידע שלכם', 'Your data'],
   notice: ['הודעת הפרטיות ותנאי השימוש', 'Privacy notice and terms'],
+  noticeChanged: ['הודעת הפרטיות עודכנה', 'The privacy notice has changed'],
+  acceptNotice: ['קראתי ואני מסכים', 'I have read it and agree'],
   holdings: ['מה אנחנו שומרים ולכמה זמן', 'What we hold, and for how long'],
   keptFor: ['נשמר: {{kept}}', 'Kept: {{kept}}'],
   contacts: ['למי פונים', 'Whom to contact'],

@@ -47,7 +47,11 @@ export const privacyArea: AppArea = {
       component: later(() => import('../../screens/privacy/NewIncident'), 'NewIncident'),
     },
   },
-  slots: { privacyRows: later(centre, 'PrivacyRows'), moreRows: later(centre, 'DeskRow') },
+  slots: {
+    privacyRows: later(centre, 'PrivacyRows'),
+    moreRows: later(centre, 'DeskRow'),
+    companion: later(() => import('../../screens/privacy/ChangedNotice'), 'ChangedNotice'),
+  },
   bellTargets: {
     request: (navigation) => navigation.navigate('Corrections'),
     incident: (navigation) => navigation.navigate('OwnIncidents'),
