@@ -37,7 +37,7 @@ test('each kind of lesson plays, keeps its place, and opens offline once saved',
   const pageColour = () =>
     page
       .locator('canvas')
-      .evaluate((canvas: HTMLCanvasElement) => [...canvas.getContext('2d')!.getImageData(50, 50, 1, 1).data].join());
+      .evaluate((canvas: HTMLCanvasElement) => canvas.getContext('2d')?.getImageData(50, 50, 1, 1).data.join());
   const videoTime = () => page.locator('video').evaluate((video: HTMLVideoElement) => video.currentTime);
   const soundTime = async () => Number(await page.getByRole('slider').getAttribute('aria-valuenow'));
 

@@ -4,7 +4,7 @@ import { toRefusal } from '../lib/failures';
 
 /** For logs and metrics, in place of the address: that can hold a search or a signed link. */
 export const routePattern = (request: Request) =>
-  String((request.route as { path?: unknown } | undefined)?.path ?? 'other');
+  String((request.route as { path?: string | RegExp } | undefined)?.path ?? 'other');
 
 export const replyWithError =
   (ctx: Context): ErrorRequestHandler =>

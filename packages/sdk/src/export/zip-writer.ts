@@ -11,7 +11,7 @@ export class ZipWriter {
   private readonly ready: Bytes[] = [];
   private readonly zip = new Zip((error, bytes) => {
     if (error) throw error;
-    this.ready.push(bytes as Bytes);
+    this.ready.push(bytes);
   });
   private written = 0;
   private entries = 0;
@@ -20,7 +20,7 @@ export class ZipWriter {
 
   async addText(name: string, pieces: Iterable<string> | AsyncIterable<string>): Promise<void> {
     await this.add(new ZipDeflate(name, { level: 1 }), async (sink) => {
-      for await (const piece of pieces) await sink(strToU8(piece) as Bytes);
+      for await (const piece of pieces) await sink(strToU8(piece));
     });
   }
 

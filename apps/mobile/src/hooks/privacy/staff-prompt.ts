@@ -17,7 +17,7 @@ export function useStaffPrompt() {
   return {
     open,
     close: () => setOpen(false),
-    passed() {
+    passed: () => {
       setOpen(false);
       void queries.invalidateQueries();
     },
