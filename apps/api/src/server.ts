@@ -22,7 +22,7 @@ function createApp(ctx: Context, observers: RequestHandler[]) {
   return express()
     .set('trust proxy', ctx.config.TRUSTED_PROXIES)
     .set('etag', false)
-    .use(observers, safeHeaders(ctx.config))
+    .use([...observers, ...safeHeaders(ctx.config)])
     .get('/health', async (_request, response) => {
       const health = await checkHealth(ctx);
       response

@@ -24,7 +24,13 @@ async function dataFolder() {
 test('the built server locks its folder, takes commands, and keeps sessions across a kill', async () => {
   const settings = { DATA_DIR: await dataFolder(), PORT: String(await freePort()) };
   const first = await spawnServer(settings);
-  expect(await (await fetch(`${first.url}/health`)).json()).toMatchObject({ status: 'ok' });
+  const health = await fetch(`${first.url}/health`);
+  expect(await health.json()).toMatchObject({ status: 'ok' });
+  expect(Object.fromEntries(health.headers)).toMatchObject({
+    'content-security-policy': expect.stringContaining("default-src 'none'"),
+    'x-content-type-options': 'nosniff',
+    'x-robots-tag': 'noindex, nofollow',
+  });
   expect(fs.statSync(join(settings.DATA_DIR, 'secrets.json')).mode & 0o077).toBe(0);
   const member = await newMember(first);
 

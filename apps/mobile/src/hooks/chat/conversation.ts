@@ -11,6 +11,8 @@ import { useAppLock } from '../keys/app-lock';
 import { useChatActions, useChatChange, useChats } from './messenger';
 import { Timeline } from './timeline';
 
+const PAINT_MS = 80;
+
 /** A chat with no message yet is not in the list, so it comes from opening it. */
 export function useChat(peerId: string) {
   const { open } = useChatActions();
@@ -41,7 +43,10 @@ export function useMarkRead({ peerId, unread, request }: Chat) {
   const locked = useWatch(useAppLock().state).status === 'locked';
   const inFront = focused && active && !locked;
   useEffect(() => {
-    if (inFront && unread > 0) markRead(peerId).catch(showFailure);
+    if (!inFront || unread === 0) return;
+    // Sealing the read mark takes the thread, so it waits until the message has been painted.
+    const timer = setTimeout(() => void markRead(peerId).catch(showFailure), PAINT_MS);
+    return () => clearTimeout(timer);
   }, [markRead, peerId, unread, request, inFront]);
 }
 
