@@ -75,17 +75,19 @@ test('a video loses the position that the compressor kept, and no copy stays', a
 });
 
 test('a document is shared under its own name, and its copy goes afterwards', async () => {
-  const timers = jest.spyOn(globalThis, 'setTimeout');
+  let closeSheet;
+  shareAsync.mockReturnValueOnce(new Promise((resolve) => (closeSheet = resolve)));
   await showSealed(Buffer.from('%PDF-1.4 lesson'), PDF);
   await fireEvent.press(await screen.findByRole('button', { name: `Share ${PDF.name}` }));
   await waitFor(() => expect(shareAsync).toHaveBeenCalled());
   const shared = new File(shareAsync.mock.calls[0][0]);
   expect([decodeURI(shared.name), await shared.text()]).toEqual([PDF.name, '%PDF-1.4 lesson']);
 
-  const handover = timers.mock.calls.findIndex(([, delay]) => delay === HANDOVER_MS);
-  clearTimeout(timers.mock.results[handover].value);
-  timers.mock.calls[handover][0]();
-  timers.mockRestore();
+  jest.useFakeTimers();
+  await act(async () => closeSheet());
+  expect(shared.exists).toBe(true);
+  await act(async () => jest.advanceTimersByTime(HANDOVER_MS));
+  jest.useRealTimers();
   expect(shared.exists).toBe(false);
 });
 
