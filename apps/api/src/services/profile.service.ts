@@ -14,6 +14,7 @@ import { hiddenByReports, lockTarget, requeue } from './moderation/review.servic
 import type { ReviewItem } from './moderation/reviewable';
 import { findUnfitWords } from './moderation/words.service';
 import { refreshSockets } from './sessions.service';
+import { businessRenamed } from './topics';
 
 /** The fields that a socket's Actor holds. */
 const GATE_FIELDS = ['type', 'sabbathObserving', 'cityId', 'rabbeinuTam'] as const;
@@ -55,13 +56,16 @@ const avatarsOf = ({ avatarKey, pending }: Pick<Face, 'avatarKey' | 'pending'>) 
 
 export async function saveFace(ctx: Context, before: Account, { business, ...face }: Face): Promise<void> {
   const { id: userId, username } = before;
-  const nameWords = searchWordsOf(face.displayName, username, business?.businessName ?? '');
+  const businessName = business?.businessName ?? '';
+  const nameWords = searchWordsOf(face.displayName, username, businessName);
   await ctx.db
     .update(users)
     .set({ ...face, nameWords })
     .where(eq(users.id, userId));
   await ctx.db.delete(businessProfiles).where(eq(businessProfiles.userId, userId));
   if (business) await ctx.db.insert(businessProfiles).values({ ...business, userId });
+  if (businessName !== (before.business?.businessName ?? ''))
+    await businessRenamed.publish(ctx, { userId, businessName });
   await releaseMedia(ctx, avatarsOf(before));
   ctx.broadcaster.emit(userRoom(userId), profileChanged, {});
 }

@@ -3,6 +3,7 @@ import { couponRoutes } from '@kosher/types/coupons';
 import { moderationRoutes } from '@kosher/types/moderation';
 import { notificationRoutes } from '@kosher/types/notifications';
 import { peopleRoutes } from '@kosher/types/people';
+import { profileRoutes } from '@kosher/types/profile';
 import { afterAll, expect, test } from 'vitest';
 import { coupons } from '../../src/db/schema/coupons';
 import { AFTER_SABBATH, SABBATH } from '../support/clock';
@@ -69,6 +70,16 @@ test('search ignores niqqud and prefixes, within a category', async () => {
   for (const q of ['חלות', 'עוגות מכולת', 'שמר']) expect(await listed({ q })).toEqual([id]);
   expect(await listed({ q: 'חלות', category: 'donation' })).toEqual([]);
   expect(await listed({ q: "'&|!" })).toEqual([]);
+});
+
+test("search follows a business's new name", async () => {
+  const bakery = await newBusiness(server);
+  const rename = (businessName: string) =>
+    bakery.call(profileRoutes.update, { business: { businessName, category: 'מזון' } });
+  await rename('מאפיית הגליל');
+  const { id } = await create({}, bakery);
+  await rename('מאפיית הכרמל');
+  expect([await listed({ q: 'גליל' }), await listed({ q: 'כרמל' })]).toEqual([[], [id]]);
 });
 
 test('search reaches past any number of newer coupons that are hidden from the reader', async () => {

@@ -22,13 +22,31 @@ function evidenceOf(authorId: string, coupon: Omit<CouponFields, 'state'>): Evid
   return { authorId, text: lines.filter(Boolean).join('\n'), mediaKeys: coupon.mediaKeys };
 }
 
+const wordsOf = ({ title, description }: Pick<CouponFields, 'title' | 'description'>, businessName = '') =>
+  searchWordsOf(title, description, businessName);
+
+export async function onBusinessRenamed(tx: Context, renamed: { userId: string; businessName: string }) {
+  const { id, title, description, businessId } = coupons;
+  const own = await tx.db
+    .select({ id, title, description })
+    .from(coupons)
+    .where(eq(businessId, renamed.userId))
+    .for('no key update');
+  for (const coupon of own) {
+    await tx.db
+      .update(coupons)
+      .set({ words: wordsOf(coupon, renamed.businessName) })
+      .where(eq(id, coupon.id));
+  }
+}
+
 /** Checks and screens a new or edited coupon, and gives its columns. A draft is screened when it is published. */
 async function screen(ctx: Context, { userId, type }: Actor, id: string, input: CouponFields) {
   if (type !== 'business') throw new CodedError('BUSINESS_ONLY');
   const fields = parseInput(couponFieldsOn(today(ctx)), input);
   await claimMedia(ctx, { ownerId: userId, scope: 'public', keys: fields.mediaKeys, kinds: COUPON_MEDIA.kinds });
   const { business } = await readAccount(ctx, userId);
-  const columns = { ...fields, words: searchWordsOf(fields.title, fields.description, business?.businessName ?? '') };
+  const columns = { ...fields, words: wordsOf(fields, business?.businessName) };
 
   const item = { targetType: 'coupon' as const, targetId: id, ...evidenceOf(userId, fields) };
   if (fields.state === 'draft') await requeue(ctx, item, false);
