@@ -9,7 +9,7 @@ import { UserText } from '../ui/Text';
 import { HostRing } from './HostRing';
 import { OnAirBadge } from './Pills';
 
-export const webinarTime = (moment: string) =>
+const webinarTime = (moment: string) =>
   formatMoment(moment, { weekday: 'short', day: 'numeric', month: 'short', hour: '2-digit', minute: '2-digit' });
 
 /** Says whether a broadcast is scheduled, live or ended. */
