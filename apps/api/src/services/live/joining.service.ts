@@ -1,16 +1,16 @@
 import { CodedError } from '@kosher/types/errors';
 import { LIVE_LIMITS } from '@kosher/types/live';
 import { liveDisplaced, type SeatRole } from '@kosher/types/live-room';
-import { and, desc, eq, gte, inArray, isNull, ne, not, notInArray, or } from 'drizzle-orm';
+import { and, desc, eq, gte, inArray, isNull, ne, not, notInArray, or, sql } from 'drizzle-orm';
 import type { Context } from '../../context';
-import { liveCommentMarks, liveComments, lives, liveSeats } from '../../db/schema/live';
+import { liveCommentMarks, liveComments, liveRestrictions, lives, liveSeats } from '../../db/schema/live';
 import { blocks } from '../../db/schema/relations';
 import { users } from '../../db/schema/users';
 import { transact } from '../../db/transact';
 import type { Actor } from '../gate.service';
 import { hasOpenCase } from '../moderation/review.service';
 import { userIsResting } from '../visibility';
-import { lockLive, mustBeRunning, restrictionOf, sessionColumns, stageColumns, visibleTo } from './access';
+import { lockLive, mustBeRunning, sessionColumns, stageColumns, visibleTo } from './access';
 import type { LiveRow, Socket } from './access';
 import { audience } from './audience';
 import { beat } from './beat';
@@ -25,15 +25,39 @@ interface Entry {
   fromPosition?: number;
 }
 
-async function blockedEitherWay(tx: Context, userId: string): Promise<Set<string>> {
-  const rows = await tx.db
-    .select()
-    .from(blocks)
-    .where(or(eq(blocks.blockerId, userId), eq(blocks.blockedId, userId)));
-  return new Set(rows.map(({ blockerId, blockedId }) => (blockerId === userId ? blockedId : blockerId)));
+/** The broadcast, and all that a join needs to know of the newcomer. Joins take turns, so it is one statement. */
+async function readStanding(tx: Context, liveId: string, userId: string, role: SeatRole) {
+  const { blockerId, blockedId } = blocks;
+  const ownSeats = and(eq(liveSeats.liveId, liveId), eq(liveSeats.userId, userId));
+  const [standing] = await tx.db
+    .select({
+      ...sessionColumns,
+      stage: stageColumns,
+      restriction: liveRestrictions.restriction,
+      blockedIds: sql<string[]>`array(select ${blockedId}::text from ${blocks} where ${eq(blockerId, userId)}
+        union all select ${blockerId}::text from ${blocks} where ${eq(blockedId, userId)})`,
+      heldRoles: sql<SeatRole[]>`array(select ${liveSeats.role} from ${liveSeats} where ${ownSeats})`,
+      hasWaiting: sql<boolean>`exists (select from ${liveComments} where ${waitingComments(liveId, userId)})`,
+    })
+    .from(lives)
+    .innerJoin(users, eq(users.id, lives.hostId))
+    .leftJoin(liveRestrictions, and(eq(liveRestrictions.liveId, lives.id), eq(liveRestrictions.userId, userId)))
+    .where(and(eq(lives.id, liveId), role === 'viewer' ? visibleTo(tx, userId) : undefined));
+  if (!standing) throw new CodedError('NOT_FOUND');
+  return standing;
 }
 
-async function commentsFor(tx: Context, live: LiveRow, userId: string, hidden: Set<string>, fromPosition?: number) {
+const waitingComments = (liveId: string, userId: string) =>
+  and(eq(liveComments.liveId, liveId), eq(liveComments.authorId, userId), eq(liveComments.modStatus, 'pending'));
+
+interface Reader {
+  userId: string;
+  hidden: Set<string>;
+  hasWaiting: boolean;
+}
+
+async function commentsFor(tx: Context, live: LiveRow, { userId, hidden, hasWaiting }: Reader, fromPosition?: number) {
+  if (live.revision === 0 && !hasWaiting) return [];
   const { id, liveId, authorId, modStatus, position } = liveComments;
   const present = and(eq(liveId, live.id), isNull(users.deletedAt), not(userIsResting(tx)));
   const shown = and(present, eq(modStatus, 'approved'), notInArray(authorId, [...hidden]));
@@ -42,8 +66,11 @@ async function commentsFor(tx: Context, live: LiveRow, userId: string, hidden: S
     .limit(fromPosition === undefined ? RECENT_COMMENTS : LIVE_LIMITS.commentsHeld);
 
   const pinned = live.pinnedId && !recent.some((comment) => comment.id === live.pinnedId) ? live.pinnedId : undefined;
-  const waiting = and(eq(liveId, live.id), eq(authorId, userId), eq(modStatus, 'pending'));
-  const others = await selectComments(tx, or(waiting, pinned ? and(shown, eq(id, pinned)) : undefined))
+  if (!pinned && !hasWaiting) return recent;
+  const others = await selectComments(
+    tx,
+    or(waitingComments(live.id, userId), pinned ? and(shown, eq(id, pinned)) : undefined),
+  )
     .orderBy(desc(id))
     .limit(RECENT_COMMENTS);
   return [...recent, ...others.map((row) => (row.modStatus === 'pending' ? { ...row, position: null } : row))];
@@ -57,7 +84,11 @@ async function markedAmong(tx: Context, userId: string, comments: { id: string; 
 }
 
 /** Joining again on the same socket keeps the seat, and so the picture. The oldest of too many devices gives way. */
-async function takeSeat(tx: Context, seat: Omit<typeof liveSeats.$inferInsert, 'id'>): Promise<string> {
+async function takeSeat(
+  tx: Context,
+  seat: Omit<typeof liveSeats.$inferInsert, 'id'>,
+  seatsHeld: number,
+): Promise<string> {
   const { id, liveId, userId, connectionId } = liveSeats;
   const [taken] = await tx.db
     .insert(liveSeats)
@@ -65,6 +96,7 @@ async function takeSeat(tx: Context, seat: Omit<typeof liveSeats.$inferInsert, '
     .onConflictDoUpdate({ target: [connectionId, liveId], set: seat })
     .returning({ id });
   if (!taken) throw new CodedError('CONFLICT');
+  if (seatsHeld < SEATS_PER_ROLE[seat.role]) return taken.id;
   const surplus = tx.db
     .select({ id })
     .from(liveSeats)
@@ -87,24 +119,23 @@ async function admit(tx: Context, actor: Actor, socket: Socket, entry: Entry, su
     await tx.db.update(lives).set({ hostAway: false, hostSeenAt: tx.clock.now() }).where(eq(lives.id, row.id));
   }
 
-  const hidden = role === 'moderator' ? new Set<string>() : await blockedEitherWay(tx, userId);
-  const { processId } = audience(tx);
-  const room = audience(tx).roomFor(row.id, socket, hidden);
-  // A refusal below undoes this. It comes first so that the count includes the newcomer.
-  const seatId = await takeSeat(tx, { liveId: row.id, userId, sessionId, connectionId: socket.id, processId, room, role });
-  const [found] = await tx.db
-    .select({ ...sessionColumns, stage: stageColumns })
-    .from(lives)
-    .innerJoin(users, eq(users.id, lives.hostId))
-    .where(and(eq(lives.id, row.id), role === 'viewer' ? visibleTo(tx, userId) : undefined));
-  if (!found) throw new CodedError('NOT_FOUND');
+  const standing = await readStanding(tx, row.id, userId, role);
+  const { stage, restriction: imposed, blockedIds, heldRoles, hasWaiting, ...live } = standing;
   mustBeRunning(row);
-  const restriction = role === 'viewer' ? await restrictionOf(tx, row.id, userId) : undefined;
+  const restriction = role === 'viewer' ? imposed : null;
   if (restriction === 'banned') throw new CodedError('LIVE_BANNED');
   if (row.underReview && role === 'viewer') throw new CodedError('LIVE_UNDER_REVIEW');
 
-  const { stage, ...live } = found;
-  const comments = await commentsFor(tx, row, userId, hidden, entry.fromPosition);
+  const hidden = new Set(role === 'moderator' ? [] : blockedIds);
+  const { processId } = audience(tx);
+  const room = audience(tx).roomFor(row.id, socket, hidden);
+  const seat = { liveId: row.id, userId, sessionId, connectionId: socket.id, processId, room, role };
+  const seatId = await takeSeat(tx, seat, heldRoles.length);
+  // These were read before the newcomer sat down.
+  if (role === 'viewer' && !heldRoles.includes('viewer')) live.viewerCount++;
+  if (role === 'moderator') stage.moderatorPresent = true;
+
+  const comments = await commentsFor(tx, row, { userId, hidden, hasWaiting }, entry.fromPosition);
   const markedWise = await markedAmong(tx, userId, comments);
   if (audience(tx).empty) await renewLease(tx);
   audience(tx).enter(row.id, socket, hidden, row.revision);

@@ -8,7 +8,7 @@ import { users } from '../../db/schema/users';
 import { transact } from '../../db/transact';
 import { fromNow, SECOND } from '../../lib/clock';
 import { screenForPublishing } from '../moderation/review.service';
-import { findUnfitWords } from '../moderation/words.service';
+import { currentFilter } from '../moderation/words.service';
 import { lockLive, type LiveRow } from './access';
 import { authorColumns } from './comment-rows';
 
@@ -61,6 +61,7 @@ export const storeComments = (ctx: Context, liveId: string, drafts: Draft[]) =>
     const live = await lockLive(tx, liveId);
     const speakers = await speakersOf(tx, liveId, drafts);
     const earlier = await earlierComments(tx, live, drafts);
+    const filter = await currentFilter(tx);
     const createdAt = tx.clock.now();
     const added: CommentRow[] = [];
     let { revision } = live;
@@ -77,7 +78,7 @@ export const storeComments = (ctx: Context, liveId: string, drafts: Draft[]) =>
 
       const { clientId, body, replyToId = null } = draft;
       const id = newId();
-      const flagged = (await findUnfitWords(tx, body)).length > 0;
+      const flagged = filter.find(body).length > 0;
       const item = { targetType: 'liveComment', targetId: id, authorId: author.id, text: body } as const;
       const modStatus = flagged ? await screenForPublishing(tx, item) : 'approved';
       const position = modStatus === 'approved' ? ++revision : null;

@@ -27,7 +27,7 @@ export async function readWordList(ctx: Context): Promise<WordList> {
 const compiled = resource((): { stamp?: string; filter?: WordFilter } => ({}));
 
 /** Another process may have changed the list. Each change alters the count of rows or the newest id. */
-async function currentFilter(ctx: Context): Promise<WordFilter> {
+export async function currentFilter(ctx: Context): Promise<WordFilter> {
   const [row] = await ctx.db
     .select({ stamp: sql<string>`concat(count(*), max(${filterWords.id}::text))` })
     .from(filterWords);
