@@ -227,6 +227,7 @@ test('a moderator joins only a reported broadcast, visibly, and can stop it; thr
   expect(await refusalOf(report(await newMember(server)))).toBe('NOT_FOUND');
   for (const member of [a, b, await newFriend(server, host)]) await report(member);
   await soon(() => [a.outcome(), host.seated().stage.underReview]).toEqual(['LIVE_UNDER_REVIEW', true]);
+  expect(await refusalOf(host.call(liveRoutes.share, { id, userIds: [a.id] }))).toBe('LIVE_UNDER_REVIEW');
   await decide(id, 'approve');
 
   const back = await enter(a, id);

@@ -2,7 +2,7 @@ import { CodedError } from '@kosher/types/errors';
 import { and, eq, inArray, isNull, notInArray } from 'drizzle-orm';
 import type { Context } from '../../context';
 import type { PageRequest } from '../../db/paging';
-import { liveRestrictions, liveShares } from '../../db/schema/live';
+import { liveRestrictions, lives, liveShares } from '../../db/schema/live';
 import { users } from '../../db/schema/users';
 import { transact } from '../../db/transact';
 import { matchesSearch } from '../../db/word-search';
@@ -16,6 +16,9 @@ async function invitable(ctx: Context, sharerId: string, liveId: string) {
   const live = await readLive(ctx, sharerId, liveId);
   if (live.status === 'ended') throw new CodedError('LIVE_NOT_RUNNING');
   if ((await restrictionOf(ctx, liveId, sharerId)) === 'banned') throw new CodedError('LIVE_BANNED');
+  if (await ctx.db.$count(lives, and(eq(lives.id, liveId), eq(lives.underReview, true)))) {
+    throw new CodedError('LIVE_UNDER_REVIEW');
+  }
   const banned = ctx.db
     .select({ id: liveRestrictions.userId })
     .from(liveRestrictions)
@@ -29,7 +32,13 @@ async function invitable(ctx: Context, sharerId: string, liveId: string) {
   return { condition };
 }
 
-export async function listInvitees(ctx: Context, sharerId: string, liveId: string, q: string | undefined, page: PageRequest) {
+export async function listInvitees(
+  ctx: Context,
+  sharerId: string,
+  liveId: string,
+  q: string | undefined,
+  page: PageRequest,
+) {
   const { condition } = await invitable(ctx, sharerId, liveId);
   return listPeople(ctx, and(condition, q ? matchesSearch(users.nameWords, q) : undefined), page);
 }
