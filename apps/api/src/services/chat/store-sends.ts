@@ -22,15 +22,21 @@ export interface StoredSend {
 }
 
 // Conversations are locked in order of id, so that two processes never deadlock and `seq` follows the commits.
-// The lists are checked again, since a device that joined after the facts were read would miss the send.
+// The lists are checked again, since a device that joined after the facts were read would miss the send. They
+// stay locked until the commit. Devices are locked before them, as a list change does, so the two never deadlock.
 const STORE = `
-with input as (
+with mail as (
+  select * from json_to_recordset($2::json) as e(message uuid, "deviceId" uuid, "laneId" uuid, index int, body text)
+), reached as (
+  select from devices where id = any(array(select "deviceId" from mail)) for key share
+), input as (
   select * from json_to_recordset($1::json) as i(
     turn int, id uuid, conversation uuid, sender uuid, recipient uuid, device uuid, purpose text, target uuid, seq int,
     status text, friends boolean, withheld boolean, commitment text, media uuid, coupon uuid, expires timestamptz,
     accepts boolean, is_first boolean, own_list int, peer_list int)
-  where own_list = (select list_version from identities where user_id = i.sender)
-    and peer_list is not distinct from (select list_version from identities where user_id = i.recipient)
+  where (select count(*) from reached) >= 0
+    and own_list = (select list_version from identities where user_id = i.sender for share)
+    and peer_list is not distinct from (select list_version from identities where user_id = i.recipient for share)
 ), locked as (
   select id from conversations where id = any(array(select conversation from input)) order by id for no key update
 ), totals as (
@@ -60,8 +66,7 @@ with input as (
 ), posted as (
   insert into envelopes (device_id, position, message_id, lane_id, lane_index, body)
   select e."deviceId", stored.position, stored.id, e."laneId", e.index, decode(e.body, 'base64')
-  from json_to_recordset($2::json) as e(message uuid, "deviceId" uuid, "laneId" uuid, index int, body text)
-  join stored on stored.id = e.message
+  from mail e join stored on stored.id = e.message
 )
 select id, seq, position::float8 as position from stored`;
 
