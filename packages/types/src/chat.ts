@@ -132,9 +132,15 @@ export const chatEvents = {
   }),
 };
 
+/** The caller's messages before `deliveredSeq` that never arrived. Later ones are not named, lest they betray a block. */
+const undelivered = z.array(z.number());
+
 /** With no items, it says that the mailbox should be fetched. */
 export const messageNew = serverEvent('message:new', z.object({ items: z.array(delivery) }));
-export const messageStatus = serverEvent('message:status', z.object({ peerId: z.string(), deliveredSeq: z.number() }));
+export const messageStatus = serverEvent(
+  'message:status',
+  z.object({ peerId: z.string(), deliveredSeq: z.number(), undelivered }),
+);
 
 const standing = z.object({
   id: id.nullable(),
@@ -146,6 +152,7 @@ const standing = z.object({
   accepted: z.boolean(),
   pictures: z.enum(PICTURE_RULES),
   deliveredSeq: z.number(),
+  undelivered,
   couponId: id.nullable(),
 });
 export type Standing = z.infer<typeof standing>;

@@ -191,8 +191,15 @@ test('a blocked person is not told, and what they wrote meanwhile never arrives'
   expect(await (await restoreDevice(b)).texts(a)).toEqual(['before']);
 
   await b.call(peopleRoutes.unblock, { id: a.id });
-  await b.sees(a, await a.say(b, 'after'));
+  expect(await a.call(chatRoutes.standing, { id: b.id })).toMatchObject({ undelivered: [] });
+  const after = await a.say(b, 'after');
+  await b.sees(a, after);
   expect(await b.texts(a)).toEqual(['before', 'after']);
+
+  const marksOn = async (device: Pick<Chatter, 'history'>) => (await device.history(b)).map(({ status }) => status);
+  await a.sees(b, after, ({ status }) => status === 'delivered');
+  expect(await marksOn(a)).toEqual(['delivered', 'sent', 'delivered']);
+  expect(await marksOn(await restoreDevice(a))).toEqual(['delivered', 'sent', 'delivered']);
 });
 
 test('a business may begin ten chats with strangers a day', async () => {

@@ -17,7 +17,7 @@ import { Repairs } from './repair';
 import { exportHistory, importHistory, restoreVault } from './restore';
 import { settingsActions } from './settings';
 import { Shelf } from './shelf';
-import { refreshStanding, refreshStandings } from './standing';
+import { noteDelivery, refreshStanding, refreshStandings } from './standing';
 import { loadWordList, refreshWordList, Reviews } from './supervision';
 import type { ChatActions, CreateMessenger } from './types';
 import { Workshop } from './workshop';
@@ -71,13 +71,8 @@ function follow(shop: Workshop, inbox: Inbox, outbox: Outbox, feed: Feed): Unsub
     realtime.on(relationChanged, ({ userId }) => {
       if (ledger.heads.has(userId)) shop.inBackground(() => refreshStanding(shop, userId));
     }),
-    realtime.on(messageStatus, ({ peerId, deliveredSeq }) =>
-      shop.inBackground(() =>
-        ledger.change((edit) => {
-          const { head } = edit.chat(peerId);
-          head.deliveredSeq = Math.max(head.deliveredSeq, deliveredSeq);
-        }),
-      ),
+    realtime.on(messageStatus, (mark) =>
+      shop.inBackground(() => ledger.change((edit) => noteDelivery(edit.chat(mark.peerId), mark))),
     ),
   ];
 }

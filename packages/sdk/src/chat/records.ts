@@ -87,6 +87,8 @@ export interface Head {
   readSeq: number;
   deliveredSeq: number;
   peerReadSeq: number;
+  /** Own messages that those marks have passed, and that never arrived. */
+  undelivered: number[];
   /** Their latest reading, quiet ones included. */
   peerTimers: { upTo: number; at: number };
   /** The chat was deleted up to this message, which was sent at this time. */
@@ -114,6 +116,7 @@ export const blankHead = (peerId: string): Head => ({
   readSeq: 0,
   deliveredSeq: 0,
   peerReadSeq: 0,
+  undelivered: [],
   peerTimers: { upTo: 0, at: 0 },
   cleared: { upTo: 0, at: 0 },
   lastSeq: 0,

@@ -1,14 +1,23 @@
 // What the server knows of each chat: the person, friendship, blocks, and how far mail has been delivered.
 import { chatRoutes, type Standing } from '@kosher/types/chat';
 import { hasCode } from '@kosher/types/errors';
-import type { Head } from './records';
+import type { ChatEdit } from './chat-edit';
 import type { Workshop } from './workshop';
 
-function adopt(head: Head, { id, peer, friends, blocked, accepted, pictures, deliveredSeq }: Standing) {
+export function noteDelivery(chat: ChatEdit, mark: Pick<Standing, 'deliveredSeq' | 'undelivered'>) {
+  const { head } = chat;
+  head.deliveredSeq = Math.max(head.deliveredSeq, mark.deliveredSeq);
+  const undelivered = [...new Set([...head.undelivered, ...mark.undelivered])];
+  chat.reload ||= undelivered.length > head.undelivered.length;
+  head.undelivered = undelivered;
+}
+
+function adopt(chat: ChatEdit, { id, peer, friends, blocked, accepted, pictures, ...mark }: Standing) {
+  const { head } = chat;
   Object.assign(head, { peer, friends, blocked, closed: peer === null, peerPictures: pictures });
   head.conversationId = id ?? head.conversationId;
   head.accepted ||= accepted;
-  head.deliveredSeq = Math.max(head.deliveredSeq, deliveredSeq);
+  noteDelivery(chat, mark);
 }
 
 export const headByConversation = ({ ledger }: Workshop, conversationId: string | null) =>
@@ -20,9 +29,9 @@ export async function refreshStanding(shop: Workshop, peerId: string) {
     throw error;
   });
   await shop.ledger.change((edit) => {
-    const { head } = edit.chat(peerId);
-    if (standing) adopt(head, standing);
-    else Object.assign(head, { closed: true, peer: null });
+    const chat = edit.chat(peerId);
+    if (standing) adopt(chat, standing);
+    else Object.assign(chat.head, { closed: true, peer: null });
   });
 }
 
@@ -34,7 +43,7 @@ export async function refreshStandings(shop: Workshop, cursor?: string): Promise
   await shop.ledger.change((edit) => {
     for (const standing of items) {
       const peerId = standing.peer?.id ?? headByConversation(shop, standing.id)?.peerId;
-      if (peerId) adopt(edit.chat(peerId).head, standing);
+      if (peerId) adopt(edit.chat(peerId), standing);
     }
     // Until the account's own choice reaches this device, the server's copy may tighten the default, never loosen it.
     const { changedAt, pictureRules } = edit.settings;

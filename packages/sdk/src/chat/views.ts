@@ -30,6 +30,7 @@ export function coverOf({ ledger, filter }: Workshop, head: Head, message: Store
 
 function statusOf({ ledger }: Workshop, head: Head, { own, seq }: StoredMessage): ChatMessage['status'] {
   if (!own) return seq <= head.readSeq ? 'read' : 'delivered';
+  if (head.undelivered.includes(seq)) return 'sent';
   if (seq <= head.peerReadSeq && ledger.settings.readMarks) return 'read';
   return seq <= head.deliveredSeq ? 'delivered' : 'sent';
 }

@@ -71,6 +71,9 @@ export const messages = pgTable(
   },
   (table) => [
     index().on(table.conversationId, table.seq),
+    index('messages_withheld_index')
+      .on(table.conversationId)
+      .where(sql`${table.erasedByRecipient}`),
     index('messages_media_index')
       .on(table.mediaId)
       .where(sql`${table.mediaId} is not null`),

@@ -8,7 +8,7 @@ import { cutPage, readCursor, type PageRequest } from '../../db/paging';
 import { conversations, messages, pictureRules } from '../../db/schema/chat';
 import { personColumns, users } from '../../db/schema/users';
 import { areFriends, blockedBy } from '../visibility';
-import { erasedFor, hasMember, inConversation } from './members';
+import { erasedFor, hasMember, inConversation, undeliveredBefore } from './members';
 
 const { firstId, secondId } = conversations;
 
@@ -28,6 +28,8 @@ export async function startConversation(ctx: Context, a: string, b: string): Pro
 function selectStandings(ctx: Context, userId: string, which: SQL | undefined) {
   const isFirst = sql`coalesce(${firstId} = ${userId}, false)`;
   const delivered = and(inConversation, eq(messages.fromFirst, isFirst), eq(messages.status, 'delivered'));
+  const deliveredSeq = sql<number>`coalesce((select max(${messages.seq}) from ${messages} where ${delivered}), 0)`;
+  const undelivered = undeliveredBefore('conversations.id', 'mark.from_first', 'mark.seq');
   return ctx.db
     .select({
       id: conversations.id,
@@ -36,7 +38,10 @@ function selectStandings(ctx: Context, userId: string, which: SQL | undefined) {
       blocked: blockedBy(userId, users.id),
       accepted: sql<boolean>`case when ${isFirst} then ${conversations.firstAccepted} else ${conversations.secondAccepted} end`,
       pictures: sql<Standing['pictures']>`coalesce(${pictureRules.rule}, 'friends')`,
-      deliveredSeq: sql<number>`coalesce((select max(${messages.seq}) from ${messages} where ${delivered}), 0)`,
+      deliveredSeq,
+      undelivered: sql<
+        number[]
+      >`(select ${sql.raw(undelivered)} from (select ${isFirst} as from_first, ${deliveredSeq} as seq) mark)`,
       couponId: conversations.couponId,
     })
     .from(conversations)
@@ -66,7 +71,7 @@ export async function readStanding(ctx: Context, userId: string, peerId: string)
     .where(and(eq(users.id, peerId), isNull(users.deletedAt), sql`not ${blockedBy(peerId, userId)}`));
   if (!row) throw new CodedError('NOT_FOUND');
   const pictures = await pictureRuleOf(ctx, peerId);
-  return { ...row, id: null, accepted: false, pictures, deliveredSeq: 0, couponId: null };
+  return { ...row, id: null, accepted: false, pictures, deliveredSeq: 0, undelivered: [], couponId: null };
 }
 
 /** An archive or a vault page may be older than a deletion, so a device asks this after reading either. */

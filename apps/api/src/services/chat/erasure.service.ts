@@ -53,6 +53,9 @@ async function eraseOwnCopies(tx: Context, userId: string, ownRows: SQL, rows: S
   await tx.db
     .update(messages)
     .set({
+      // Else one that was read from the vault and deleted would look as if a block had dropped it.
+      status: sql`case when ${ownRows} or ${messages.erasedByRecipient} or ${messages.status} = 'removed'
+        then ${messages.status} else 'delivered' end`,
       erasedBySender: sql`${messages.erasedBySender} or ${ownRows}`,
       erasedByRecipient: sql`${messages.erasedByRecipient} or not ${ownRows}`,
     })

@@ -10,6 +10,7 @@ import { Batcher } from '../../lib/batcher';
 import { userRoom } from '../../lib/broadcaster';
 import { resource } from '../../lib/resources';
 import type { Actor } from '../gate.service';
+import { undeliveredBefore } from './members';
 import { stampFor } from './stamps';
 
 const LARGEST_BATCH = 256;
@@ -63,10 +64,13 @@ with taken as (
   from taken, conversations c
   where m.id = taken.message_id and m.purpose = 'message' and m.status in ('sent', 'held')
     and c.id = m.conversation_id and taken.user_id = case when m.from_first then c.second_id else c.first_id end
-  returning case when m.from_first then c.first_id else c.second_id end as sender_id, taken.user_id, m.seq
+  returning case when m.from_first then c.first_id else c.second_id end as sender_id, taken.user_id, m.seq,
+    m.conversation_id, m.from_first
 )
-select sender_id as "senderId", user_id as "peerId", max(seq) as "deliveredSeq"
-from delivered where sender_id is not null group by sender_id, user_id`;
+select sender_id as "senderId", user_id as "peerId", seq as "deliveredSeq",
+  ${undeliveredBefore('mark.conversation_id', 'mark.from_first', 'mark.seq')} as undelivered
+from (select sender_id, user_id, conversation_id, from_first, max(seq) as seq
+  from delivered where sender_id is not null group by sender_id, user_id, conversation_id, from_first) mark`;
 
 interface Acknowledgement {
   sessionId: string;
@@ -75,7 +79,7 @@ interface Acknowledgement {
 
 async function commitAcknowledgements(ctx: Context, batch: Acknowledgement[]) {
   const sessionIds = batch.flatMap(({ sessionId, positions }) => positions.map(() => sessionId));
-  const marks = await ctx.sql.query<{ senderId: string; peerId: string; deliveredSeq: number }>(
+  const marks = await ctx.sql.query<{ senderId: string; peerId: string; deliveredSeq: number; undelivered: number[] }>(
     ACKNOWLEDGE,
     [sessionIds, batch.flatMap(({ positions }) => positions)],
     'chat-acknowledge',
