@@ -252,3 +252,16 @@ test('a message to someone who has no keys yet says why it waits, and leaves onc
   await a.sees(newcomer, waiting, ({ status, error }) => status === 'queued' && error === 'NO_KEYS_YET');
   await (await withMessenger(newcomer)).sees(a, waiting);
 });
+
+test('refused reactions and edits are all taken back', async () => {
+  const [a, b] = await twoFriends(server);
+  const message = await a.say(b, 'original');
+  a.goOffline();
+  for (const on of [true, false, true]) await a.actions.setWise(b.id, message.id, on);
+  for (const text of ['second', 'third']) await a.actions.edit(b.id, message.id, text);
+  await a.call(peopleRoutes.block, { id: b.id });
+  await a.goOnline();
+  await a.flushed();
+  await a.sees(b, message, ({ edited }) => !edited);
+  expect(await a.history(b)).toMatchObject([{ content: { text: 'original' }, wise: { mine: false } }]);
+});

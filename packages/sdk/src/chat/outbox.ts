@@ -8,6 +8,7 @@ import type { Edit } from './ledger';
 import { attachmentOf, type Note } from './notes';
 import { LANE_LIFE_MS, OutLanes } from './out-lanes';
 import { refreshStanding } from './standing';
+import { undoRefused } from './undo';
 import { codeOf, type Workshop } from './workshop';
 
 const RESEALS = 3;
@@ -222,10 +223,8 @@ export class Outbox {
       }
       if (isQueuedMessage(entry)) return edit.keep({ ...entry, sealed: undefined, failed: true, error: codeOf(error) });
       edit.drop(entry);
-      const chat = edit.chat(entry.peerId);
-      const current = entry.undo && (await chat.get(entry.undo));
       // NOT_FOUND means that the message has gone for everyone.
-      if (entry.undo && current?.content.kind !== 'erased' && error.code !== 'NOT_FOUND') await chat.put(entry.undo);
+      if (error.code !== 'NOT_FOUND') await undoRefused(edit, entry, this.shop.ledger.entriesFor(entry.peerId));
     });
   }
 }

@@ -8,7 +8,7 @@ import { eraseMessage, markWise, withdrawMessage } from './history-changes';
 import type { Edit } from './ledger';
 import { attachmentOf, frank, type MessageNote } from './notes';
 import { findMessage } from './reading';
-import { isIntact, isRequest, type Head, type IntactMessage } from './records';
+import { blankMessage, isIntact, isRequest, type Head, type IntactMessage } from './records';
 import { checkWords, reveal } from './supervision';
 import type { ChatActions, SendOptions } from './types';
 import { coverOf, isPicture, queuedViewOf, timerOf, viewOf } from './views';
@@ -183,7 +183,15 @@ export function writingActions(shop: Workshop): Pick<ChatActions, Writing> {
         const message = await intact(peerId, id);
         const at = Math.max(shop.now(), (message.wise.mine?.at ?? 0) + 1);
         await markWise(edit.chat(peerId), message, 'mine', on, at);
-        edit.enqueue({ id: randomId(), peerId, purpose: 'reaction', targetId: id, note: { type: 'wise', on, at } });
+        const undo = { ...blankMessage(id, message.seq), wise: message.wise };
+        edit.enqueue({
+          id: randomId(),
+          peerId,
+          purpose: 'reaction',
+          targetId: id,
+          note: { type: 'wise', on, at },
+          undo,
+        });
       }),
 
     async report(peerId, ids, reason) {
