@@ -83,6 +83,28 @@ test('a lost answer and a server restart leave one message, and its clock clears
   expect(await server.ctx.db.$count(messages, eq(messages.id, queued.id))).toBe(1);
 });
 
+test.each(['has', 'lacks'])('a sealed message can be edited while the server %s it', async (fate) => {
+  const [a, b] = await unreliableFriends();
+  await a.say(b, 'first');
+  const { realtime } = a.client;
+  const { request } = realtime;
+  let tried = false;
+  realtime.request = async (event, input) => {
+    if (event.name !== chatEvents.send.name) return request(event, input);
+    if (fate === 'has') await request(event, input);
+    tried = true;
+    throw new CodedError('OFFLINE');
+  };
+  const queued = await a.queue(b, 'tpyo');
+  await until(() => tried);
+  for (const text of ['typo', 'mended']) await a.actions.edit(b.id, queued.id, text);
+  expect(await a.find(b, queued.id)).toMatchObject({ status: 'queued', content: { text: 'mended' } });
+
+  realtime.request = request;
+  await b.sees(a, await a.say(b, 'last'));
+  for (const texts of [await a.texts(b), await b.texts(a)]) expect(texts).toEqual(['first', 'mended', 'last']);
+});
+
 test('120 messages wait for an offline device, one more comes during catch-up, and all appear in order', async () => {
   const [a, b] = await twoFriends(server);
   const texts = Array.from({ length: 121 }, (_, count) => `number ${count}`);
@@ -233,8 +255,7 @@ test('whatever is written, changed and interrupted, both sides end with the same
       const text = randomUUID();
       const id = [...model.keys()].reverse()[which % 3];
       if (action === 'send') model.set((await a.queue(b, text)).id, text);
-      if (action === 'edit' && id && (await refusalOf(a.actions.edit(b.id, id, text))) === 'allowed')
-        model.set(id, text);
+      if (action === 'edit' && id) await a.actions.edit(b.id, id, text).then(() => model.set(id, text));
       if (action === 'delete' && id && model.delete(id)) await a.actions.deleteForBoth(b.id, id);
       if (action === 'offline') a.goOffline();
       if (action === 'online') await a.goOnline();

@@ -19,7 +19,9 @@ export interface Entry extends Outgoing {
   order: number;
   createdAt: number;
   /** Stored in the same write as the lanes that it advanced. */
-  sealed?: Pick<Send, 'lists' | 'envelopes'> & { by: string; at: number };
+  sealed?: Pick<Send, 'lists' | 'envelopes' | 'commitment'> & { by: string; at: number };
+  /** How many edits are queued behind it, because the server may have an earlier wording. */
+  revision?: number;
   error?: ErrorCode;
   /** It waits for the user to retry or delete it. */
   failed?: boolean;
@@ -31,7 +33,16 @@ export type QueuedMessage = Entry & { note: MessageNote };
 
 export const isQueuedMessage = (entry: Entry): entry is QueuedMessage => entry.purpose === 'message';
 
-export function recordOf({ id, note, createdAt }: QueuedMessage, seq = 0): IntactMessage {
+export function recordOf({ id, note, createdAt, revision = 0 }: QueuedMessage, seq = 0): IntactMessage {
   const { content, replyTo, forwarded, disappearAfter } = note;
-  return { ...blankMessage(id, seq), own: true, sentAt: createdAt, content, replyTo, forwarded, disappearAfter };
+  return {
+    ...blankMessage(id, seq),
+    own: true,
+    sentAt: createdAt,
+    revision,
+    content,
+    replyTo,
+    forwarded,
+    disappearAfter,
+  };
 }

@@ -86,7 +86,8 @@ export class OutLanes {
       changes[keyOf(peerId, device.id)] = { ...lane, state: toBase64(state), next: lane.next + 1 };
       envelopes.push({ deviceId: device.id, laneId: lane.id, index: lane.next, body: toBase64(ciphertext) });
     }
-    return { changes, sealed: { by: from, at: this.shop.now(), lists, envelopes } };
+    const commitment = outgoing.extras?.commitment;
+    return { changes, sealed: { by: from, at: this.shop.now(), lists, envelopes, commitment } };
   }
 
   private async read(peerId: string, deviceId: string) {

@@ -186,9 +186,18 @@ export class Outbox {
 
   private transmit({ id, peerId, purpose, targetId, extras }: Outgoing, sealed: NonNullable<Entry['sealed']>) {
     this.shop.requireOnline();
-    const { lists, envelopes } = sealed;
+    const { lists, envelopes, commitment } = sealed;
     const { closed, conversationId } = this.shop.ledger.headOf(peerId);
-    const send = { ...extras, id, to: (closed && conversationId) || peerId, purpose, targetId, lists, envelopes };
+    const send = {
+      ...extras,
+      id,
+      to: (closed && conversationId) || peerId,
+      purpose,
+      targetId,
+      lists,
+      envelopes,
+      commitment,
+    };
     return this.shop.client.realtime.request(chatEvents.send, send);
   }
 
@@ -204,6 +213,9 @@ export class Outbox {
     const chat = edit.chat(entry.peerId);
     chat.head.conversationId = conversationId;
     if (isQueuedMessage(entry)) await placeMessage(chat, { ...recordOf(entry, seq), sentAt: at });
+    for (const later of entry.revision ? this.shop.ledger.entriesFor(entry.peerId) : []) {
+      if (later.undo?.id === entry.id) edit.keep({ ...later, undo: { ...later.undo, seq, sentAt: at } });
+    }
     if (entry.purpose !== 'message' && entry.purpose !== 'edit') return;
     const message = await chat.get({ id: entry.targetId ?? entry.id, seq });
     const sealedFor = entry.sealed?.envelopes.map(({ deviceId }) => deviceId) ?? [];

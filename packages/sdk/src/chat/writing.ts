@@ -140,11 +140,12 @@ export function writingActions(shop: Workshop): Pick<ChatActions, Writing> {
         if (!('text' in message.content)) throw new CodedError('FORBIDDEN');
         const content = fit({ ...message.content, text });
         checkOpen(ledger.headOf(peerId));
-        // The server may have it already, and has yet to say where.
-        if (entry?.sealed) throw new CodedError('OFFLINE');
-        if (entry) return edit.keep({ ...entry, ...compose(peerId, id, { ...entry.note, content }) });
+        const reworded = entry && { ...entry, ...compose(peerId, id, { ...entry.note, content }) };
+        // Once it has been sealed the server may have it, so an edit must follow it.
+        if (reworded && !reworded.sealed && !reworded.revision) return edit.keep(reworded);
         const edited = { ...message, content, revision: message.revision + 1 };
-        await edit.chat(peerId).put(edited);
+        if (reworded) edit.keep({ ...reworded, revision: edited.revision });
+        else await edit.chat(peerId).put(edited);
         const change = { id: randomId(), peerId, targetId: id, undo: message };
         edit.enqueue({ ...change, purpose: 'edit', ...frank(userId, peerId, id, edited) });
       }),
