@@ -238,6 +238,24 @@ test('a lane is replaced after a week', async () => {
   expect(await server.ctx.db.$count(lanes, eq(lanes.deviceId, b.deviceId()))).toBe(2);
 });
 
+test('a lane is replaced after 500 envelopes, and mail on both sides of the change opens in order', async () => {
+  const [a, b] = await twoFriends(server);
+  const lanesToB = () => server.ctx.db.$count(lanes, eq(lanes.deviceId, b.deviceId()));
+  await b.sees(a, await a.say(b, '1'));
+  b.goOffline();
+  // Signals use up the lane as messages do, and are quicker.
+  for (let count = 2; count < 500; count++) await a.actions.signal(b.id, count);
+  await a.say(b, '500');
+  expect(await lanesToB()).toBe(1);
+  const next = await a.say(b, '501');
+  expect(await lanesToB()).toBe(2);
+
+  a.goOffline();
+  await b.goOnline();
+  await b.sees(a, next);
+  expect(await b.texts(a)).toEqual(['1', '500', '501']);
+});
+
 const step = fc.record({
   action: fc.constantFrom('send', 'send', 'send', 'edit', 'delete', 'offline', 'online', 'restart', 'loseAnswer'),
   which: fc.nat(),
