@@ -593,6 +593,7 @@ CREATE INDEX "calls_under_way" ON "calls" USING btree ("id") WHERE "calls"."ende
 CREATE INDEX "conversations_second_id_index" ON "conversations" USING btree ("second_id");--> statement-breakpoint
 CREATE INDEX "lanes_device_id_index" ON "lanes" USING btree ("device_id");--> statement-breakpoint
 CREATE INDEX "messages_conversation_id_seq_index" ON "messages" USING btree ("conversation_id","seq");--> statement-breakpoint
+CREATE INDEX "messages_withheld_index" ON "messages" USING btree ("conversation_id") WHERE "messages"."erased_by_recipient";--> statement-breakpoint
 CREATE INDEX "messages_media_index" ON "messages" USING btree ("media_id") WHERE "messages"."media_id" is not null;--> statement-breakpoint
 CREATE INDEX "messages_expiry_index" ON "messages" USING btree ("expires_at") WHERE "messages"."expires_at" is not null;--> statement-breakpoint
 CREATE INDEX "consents_user_id_kind_index" ON "consents" USING btree ("user_id","kind");--> statement-breakpoint

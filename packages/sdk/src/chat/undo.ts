@@ -18,7 +18,8 @@ export async function undoRefused(edit: Edit, refused: Entry, queue: Entry[]) {
   const chat = edit.chat(refused.peerId);
   const current = await chat.get(undo);
   if (!current || current.content.kind === 'erased') return;
-  if (note.type !== 'wise') return chat.put(isIntact(current) ? { ...undo, wise: current.wise } : undo);
+  if (note.type !== 'wise')
+    return chat.put(isIntact(current) ? { ...current, content: undo.content, revision: undo.revision } : undo);
   if (isEnded(current) || current.wise.mine?.at !== note.at) return;
   await chat.put({ ...current, wise: { ...current.wise, mine: undo.wise.mine } });
 }
