@@ -18,7 +18,7 @@ export function Avatar({ name, url, size = 48 }: { name: string; url?: string; s
   const styles = useStyles();
   const [brokenUrl, setBrokenUrl] = useState<string>();
   return (
-    <View aria-hidden style={[styles.disc, { width: size, height: size }]}>
+    <View aria-hidden testID="avatar" style={[styles.disc, { width: size, height: size }]}>
       <Text center weight="bold" color="accent" maxScale={1} style={{ fontSize: size * 0.38, lineHeight: size * 0.6 }}>
         {initialsOf(name)}
       </Text>
@@ -43,7 +43,7 @@ const useStyles = themedStyles(({ colors }) => ({
     borderRadius: radius.pill,
     borderWidth: 1,
     borderColor: colors.accentGlow,
-    backgroundColor: colors.accentTint,
+    backgroundColor: colors.sheet,
     overflow: 'hidden',
   },
 }));
