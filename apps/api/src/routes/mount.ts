@@ -26,7 +26,9 @@ function handlerFor(ctx: Context, endpoint: Endpoint): RequestHandler {
       const result = await endpoint.run({ ctx, actor, request, response }, input);
       return { input, reply: response.headersSent ? undefined : route.reply.parse(result) };
     }
-    const { reply } = await (actor && route.access === 'staff' ? asStaff(ctx, name, actor, work) : work());
+    const { reply } = await (actor && route.access === 'staff'
+      ? asStaff(ctx, name, actor, request.params, work)
+      : work());
     if (response.headersSent) return;
     if (reply === undefined) response.status(204).end();
     else response.status(route.status ?? 200).json(reply);

@@ -8,7 +8,7 @@ import { observanceColumns, users } from '../db/schema/users';
 import { fromNow, MINUTE } from '../lib/clock';
 import { readAccessToken } from '../lib/tokens';
 import { observanceOf, restingUntil, type Observance } from '../policies/sabbath';
-import { recordAccess } from './privacy/access-log.service';
+import { accountsNamedIn, recordAccess } from './privacy/access-log.service';
 
 /** Who is calling. A socket keeps the one from its handshake, so call `refreshSockets` after changing any of it. */
 export interface Actor {
@@ -89,12 +89,15 @@ export async function asStaff<Done extends { input: unknown; reply: unknown }>(
   ctx: Context,
   name: string,
   actor: Actor,
+  target: unknown,
   work: () => Promise<Done>,
 ): Promise<Done> {
+  // Read first, because deciding a case deletes it.
+  const owners = await accountsNamedIn(ctx, target);
   let done: Done | undefined;
   try {
     return (done = await work());
   } finally {
-    await recordAccess(ctx, actor.userId, name, done !== undefined, done);
+    await recordAccess(ctx, actor.userId, name, done !== undefined, [owners, done]);
   }
 }

@@ -87,7 +87,7 @@ export class Gateway {
         input,
         reply: event.reply.parse(await handler.run(call, parseInput(event.input, input))),
       });
-      const { reply } = await (event.access === 'staff' ? asStaff(this.ctx, name, call.actor, work) : work());
+      const { reply } = await (event.access === 'staff' ? asStaff(this.ctx, name, call.actor, input, work) : work());
       return { reply };
     } catch (error) {
       return { error: toRefusal(this.ctx.logger, name, error).toBody() };

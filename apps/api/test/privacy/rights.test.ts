@@ -46,6 +46,8 @@ describe('export', () => {
     for (const name of await tablesHolding(server, [MARKER]))
       expect(JSON.stringify(tables[name]), name).toContain(MARKER);
     expect(tables.users).toMatchObject([{ id: user.id, cityId: 'jerusalem' }]);
+    expect(tables.friendships).toMatchObject([{ status: 'accepted' }]);
+    expect(tables.review_cases).toMatchObject([{ held: true }]);
     expect(tables.blocks).toMatchObject([{ blockerId: user.id, blockedId: stranger.id }]);
     expect(JSON.stringify(tables)).not.toMatch(/eilat|argon2|passwordHash|a reason|:"held"/);
   });
@@ -151,7 +153,7 @@ describe('backup and deletion', () => {
     await server.resume();
     await server.runDueWork();
     await server.runDueWork();
-    expect(await tablesHolding(server, [user.id, user.username, MARKER])).toEqual(['access_log']);
+    expect(await tablesHolding(server, [user.id, user.username, MARKER, 'a reason'])).toEqual(['access_log']);
     expect(await storedFiles(server)).toEqual([]);
     expect(await friend.call(postRoutes.read, { id: theirs.id })).toMatchObject({ wiseCount: 0, commentCount: 0 });
     expect(server.logs.join()).not.toMatch(new RegExp(`${MARKER}|${user.username}`));

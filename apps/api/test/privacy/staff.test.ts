@@ -1,5 +1,6 @@
 import { readdir, readFile } from 'node:fs/promises';
 import { join } from 'node:path';
+import { moderationRoutes } from '@kosher/types/moderation';
 import { notificationRoutes } from '@kosher/types/notifications';
 import { privacyRoutes } from '@kosher/types/privacy';
 import { staffRoutes } from '@kosher/types/staff';
@@ -148,4 +149,14 @@ describe('the access log', () => {
     await staffCall(staff);
     expect(await verify()).toMatchObject({ failed: true, err: expect.stringMatching(fault) });
   });
+});
+
+test('deciding a case counts as looking at its author', async () => {
+  const [author, reporter, staff] = [await newMember(server), await newMember(server), await newModerator(server)];
+  await reporter.call(moderationRoutes.report, { targetType: 'user', targetId: author.id, reason: 'a reason' });
+  const [{ id }] = (await staff.call(moderationRoutes.queue, {})).items;
+  await staff.call(moderationRoutes.decide, { id, decision: 'approve' });
+  expect((await author.call(privacyRoutes.staffVisits, {})).items).toMatchObject(
+    Array(2).fill({ purpose: 'moderation' }),
+  );
 });

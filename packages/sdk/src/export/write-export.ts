@@ -35,6 +35,14 @@ export interface ExportOptions {
 const MESSAGES_A_PAGE = 2_000;
 /** Long, and meant for machines: they are in data.json alone. */
 const UNREADABLE_TABLES = ['envelopes', 'messages', 'lanes', 'key_packages', 'device_lists', 'identities'];
+const LEFT_OUT = [
+  'MEDIA_GONE',
+  'MEDIA_TYPE_REFUSED',
+  'MEDIA_UNREADABLE',
+  'MEDIA_TOO_LARGE',
+  'MEDIA_TOO_LONG',
+  'DOWNLOAD_DAMAGED',
+] as const;
 const publishedFile = z.object({
   id: z.string(),
   name: z.string(),
@@ -167,7 +175,7 @@ class Export {
   /** A file that has gone or that is not what it claimed is counted, and the export goes on. */
   private unlessGone<Result>(work: Promise<Result>): Promise<Result | null> {
     return work.catch((error: unknown) => {
-      if (!hasCode(error, 'MEDIA_GONE', 'MEDIA_TYPE_REFUSED', 'DOWNLOAD_DAMAGED')) throw error;
+      if (!hasCode(error, ...LEFT_OUT)) throw error;
       this.missingFiles++;
       return null;
     });

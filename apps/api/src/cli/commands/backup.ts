@@ -3,8 +3,7 @@ import { readFile } from 'node:fs/promises';
 import { dirname, resolve } from 'node:path';
 import { OperatorError } from '../../config';
 import { ledgerEntriesIn } from '../../lib/erasure-ledger';
-import { reapplyErasures } from '../../services/privacy/erasure.service';
-import { countAccounts } from '../../services/roles.service';
+import { countAccounts, listModerators } from '../../services/roles.service';
 import type { CommandGroup } from '../terminal';
 
 const SHORTEST_PASSPHRASE = 12;
@@ -52,10 +51,15 @@ export const backupCommands: CommandGroup = (program, terminal) => {
         if ((await countAccounts(ctx)) > 0)
           throw new OperatorError('This installation has accounts. Restore into an empty DATA_DIR or database.');
         const later = erasures === 'none' ? [] : ledgerEntriesIn(await readFile(existing(erasures), 'utf8'));
-        const { rows, files } = await restoreBackup(ctx, existing(file), await passphraseIn(passphraseFile), later);
-        terminal.print(
-          `Restored ${rows} rows and ${files} files. Deleted again: ${await reapplyErasures(ctx)} accounts.`,
+        const { rows, files, erasedAgain } = await restoreBackup(
+          ctx,
+          existing(file),
+          await passphraseIn(passphraseFile),
+          later,
         );
+        terminal.print(`Restored ${rows} rows and ${files} files. Deleted again: ${erasedAgain} accounts.`);
+        const moderators = (await listModerators(ctx)).map(({ username }) => username).join(', ');
+        if (moderators) terminal.print(`Moderators as of the backup: ${moderators}. Revoke any who have left since.`);
         terminal.print('Start the server, or restart it, to use the restored secret and finish the purge.');
       }),
     );

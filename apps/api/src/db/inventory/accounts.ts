@@ -11,7 +11,7 @@ import {
 import { blocks, friendships } from '../schema/relations';
 import { sessions } from '../schema/sessions';
 import { businessProfiles, users } from '../schema/users';
-import { arrayContains, eq, or } from 'drizzle-orm';
+import { arrayContains, eq, or, sql } from 'drizzle-orm';
 import { holding } from './holding';
 
 export const accountHoldings = [
@@ -57,7 +57,8 @@ export const accountHoldings = [
     purpose: 'Friends and friend requests',
     owner: ['requesterId', 'addresseeId'],
     // Whoever asked is not told of a refusal.
-    columns: { technical: ['id', 'createdAt'], personal: ['requesterId', 'addresseeId'], others: ['status'] },
+    shownAs: { status: sql`replace(${friendships.status}, 'declined', 'pending')` },
+    columns: { technical: ['id', 'createdAt'], personal: ['requesterId', 'addresseeId', 'status'] },
   }),
   holding(blocks, {
     category: 'people',

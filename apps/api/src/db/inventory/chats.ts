@@ -1,4 +1,4 @@
-import { eq, inArray, or, sql } from 'drizzle-orm';
+import { and, eq, inArray, or, sql } from 'drizzle-orm';
 import { conversations, envelopes, lanes, messages, pictureRules } from '../schema/chat';
 import { holding } from './holding';
 import { ofOwnDevice } from './keys';
@@ -24,10 +24,14 @@ export const chatHoldings = [
   holding(messages, {
     category: 'chats',
     purpose: 'The routing of each message. What it says is in its envelopes',
+    // The other person's receipts and housekeeping would show when they read and what they deleted.
     owner: (userId) =>
-      inArray(
-        messages.conversationId,
-        sql`(select ${conversations.id} from ${conversations} where ${conversationsOf(userId)})`,
+      and(
+        inArray(
+          messages.conversationId,
+          sql`(select ${conversations.id} from ${conversations} where ${conversationsOf(userId)})`,
+        ),
+        or(eq(messages.purpose, 'message'), ofOwnDevice(messages.senderDeviceId)(userId)),
       ),
     outlives: KEPT_BY_RECIPIENT,
     until: 'with its conversation',

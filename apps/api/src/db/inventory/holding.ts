@@ -18,8 +18,10 @@ interface Terms<Column> {
   columns: Partial<Record<Sensitivity, Column[]>>;
   /** Whose rows they are: the columns that name the person, or a condition. Without it, no row is a person's. */
   owner?: Column[] | ((userId: string) => SQL | undefined);
-  /** Erasure also deletes other people's rows that name the person here. They are not in the person's export. */
-  about?: Column;
+  /** Erasure also deletes other people's rows about the person. They are not in the person's export. */
+  about?: (userId: string) => SQL | undefined;
+  /** What the export shows in place of a column's value. */
+  shownAs?: Record<string, SQL>;
   /** Set if the owner's rows outlive the account, with the reason. Otherwise erasure deletes them. */
   outlives?: string;
   /** The nightly job deletes rows this many days after `after`. */
@@ -50,7 +52,6 @@ export function holding<Table extends PgTable>(
       (terms.columns[sensitivity] ?? []).map((key) => ({ key, column: columnOf(key), sensitivity })),
     ),
     ownedBy: Array.isArray(owner) ? (userId) => or(...owner.map((key) => eq(columnOf(key), userId))) : owner,
-    about: terms.about && columnOf(terms.about),
     expires: expires && { ...expires, after: columnOf(expires.after) },
   };
 }

@@ -1,4 +1,4 @@
-import { eq, inArray, sql } from 'drizzle-orm';
+import { and, eq, inArray, or, sql } from 'drizzle-orm';
 import { filterWords, reports, reviewCases, verdicts } from '../schema/moderation';
 import { onCallStaff, supportMessages, supportTickets } from '../schema/support';
 import { holding } from './holding';
@@ -7,7 +7,8 @@ export const supervisionHoldings = [
   holding(reviewCases, {
     category: 'moderation',
     purpose: 'Items that wait for a moderator',
-    owner: ['authorId'],
+    // A case that a report opened would tell its author who reported. It goes with the account all the same.
+    owner: (userId) => and(eq(reviewCases.authorId, userId), eq(reviewCases.held, true)),
     until: 'until it is decided',
     // The details of a reported chat hold the recipient's keys and say who reported it.
     columns: {
@@ -20,7 +21,14 @@ export const supervisionHoldings = [
     category: 'moderation',
     purpose: 'Reports that the person made',
     owner: ['reporterId'],
-    about: 'targetId',
+    about: (userId) =>
+      or(
+        eq(reports.targetId, userId),
+        inArray(
+          reports.targetId,
+          sql`(select ${reviewCases.targetId} from ${reviewCases} where ${eq(reviewCases.authorId, userId)})`,
+        ),
+      ),
     expires: { days: 365, after: 'createdAt', only: eq(reports.state, 'resolved') },
     columns: {
       technical: ['id', 'reporterId', 'targetType', 'targetId', 'edition', 'state', 'createdAt'],

@@ -46,7 +46,7 @@ export async function listShelves(ctx: Context, { by, cursor, limit }: PageReque
   const rows = await ctx.db
     .select({ id: lessons[by], count: count() })
     .from(lessons)
-    .where(gt(lessons[by], cursor ? readCursor(shelfKey, cursor) : ''))
+    .where(and(not(lessons.hidden), gt(lessons[by], cursor ? readCursor(shelfKey, cursor) : '')))
     .groupBy(lessons[by])
     .orderBy(lessons[by])
     .limit(limit + 1);

@@ -2,7 +2,7 @@ import { createHash } from 'node:crypto';
 import { CodedError, hasCode } from '@kosher/types/errors';
 import type { LessonFields } from '@kosher/types/lessons';
 import type { MediaItem } from '@kosher/types/media';
-import { eq, inArray } from 'drizzle-orm';
+import { and, eq, inArray, not } from 'drizzle-orm';
 import type { Context } from '../../context';
 import { lessons } from '../../db/schema/lessons';
 import { transact } from '../../db/transact';
@@ -76,7 +76,8 @@ async function keysInLibrary(ctx: Context, keys: string[]) {
 
 export const lessonHolder: MediaHolder = {
   held: keysInLibrary,
-  mayRead: async (ctx, _viewer, key) => (await keysInLibrary(ctx, [key])).length > 0,
+  mayRead: async (ctx, _viewer, key) =>
+    (await ctx.db.$count(lessons, and(eq(lessons.mediaKey, key), not(lessons.hidden)))) > 0,
 };
 
 const EXCERPT_LENGTH = 2_000;

@@ -1,10 +1,13 @@
 import { createHmac } from 'node:crypto';
 import type { AccessPurpose } from '@kosher/types/privacy';
-import { and, arrayContains, eq, gt, inArray, lt, max, ne, sql } from 'drizzle-orm';
+import { and, arrayContains, eq, gt, inArray, lt, max, sql } from 'drizzle-orm';
 import type { Context } from '../../context';
 import { newId } from '../../db/columns';
 import { newestFirst, type PageRequest } from '../../db/paging';
+import { lives } from '../../db/schema/live';
+import { reviewCases } from '../../db/schema/moderation';
 import { accessLog, accessLogBounds } from '../../db/schema/privacy';
+import { supportTickets } from '../../db/schema/support';
 import { users } from '../../db/schema/users';
 import { transact } from '../../db/transact';
 import { DAY, fromNow } from '../../lib/clock';
@@ -39,20 +42,26 @@ const changeLog = (ctx: Context, change: (tx: Context, bounds: Bounds) => Promis
     await tx.db.insert(accessLogBounds).values(row).onConflictDoUpdate({ target: accessLogBounds.id, set: row });
   });
 
-/** Every account whose id appears in `seen` counts as looked at. */
-export async function recordAccess(
-  ctx: Context,
-  actorId: string,
-  action: string,
-  allowed: boolean,
-  seen: unknown = null,
-) {
-  const ids = [...new Set(JSON.stringify(seen).match(ANY_ID))];
-  const subjects = await ctx.db
-    .select({ id: users.id })
-    .from(users)
-    .where(and(inArray(users.id, ids), ne(users.id, actorId)));
-  const subjectIds = subjects.map(({ id }) => id);
+/** The accounts that `seen` names, by their own id or by that of their case, ticket or broadcast. */
+export async function accountsNamedIn({ db }: Context, seen: unknown): Promise<string[]> {
+  const ids = [...new Set(JSON.stringify(seen ?? null).match(ANY_ID))];
+  if (ids.length === 0) return [];
+  const owners = [
+    [users, users.id],
+    [reviewCases, reviewCases.authorId],
+    [supportTickets, supportTickets.userId],
+    [lives, lives.hostId],
+  ] as const;
+  const queries = owners.map(
+    ([table, owner]) => sql`select ${owner} as id from ${table} where ${inArray(table.id, ids)}`,
+  );
+  const { rows } = await db.execute<{ id: string | null }>(sql.join(queries, sql` union `));
+  return rows.flatMap(({ id }) => id ?? []);
+}
+
+/** Every account that `seen` names counts as looked at. */
+export async function recordAccess(ctx: Context, actorId: string, action: string, allowed: boolean, seen?: unknown) {
+  const subjectIds = (await accountsNamedIn(ctx, seen)).filter((id) => id !== actorId);
   await changeLog(ctx, async (tx, bounds) => {
     const entry = {
       id: newId(),

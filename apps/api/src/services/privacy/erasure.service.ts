@@ -45,7 +45,7 @@ export async function purgeClosedAccounts(ctx: Context): Promise<void> {
       if (claimed.length === 0) return;
       // The inventory lists a table after those that it refers to.
       for (const { table, ownedBy, about, outlives } of inventory.toReversed()) {
-        if (ownedBy && !outlives) await tx.db.delete(table).where(or(ownedBy(id), about && eq(about, id)));
+        if (ownedBy && !outlives) await tx.db.delete(table).where(or(ownedBy(id), about?.(id)));
       }
     });
   }

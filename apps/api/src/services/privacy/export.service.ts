@@ -14,7 +14,12 @@ const personalHoldings = inventory.filter((entry) => entry.ownedBy && entry.colu
 
 const plain = (value: unknown) => (value instanceof Uint8Array ? Buffer.from(value).toString('base64') : value);
 
-async function pageOf(ctx: Context, userId: string, { table, columns, ownedBy }: Holding, cursor?: string | null) {
+async function pageOf(
+  ctx: Context,
+  userId: string,
+  { table, columns, ownedBy, shownAs }: Holding,
+  cursor?: string | null,
+) {
   const key = primaryKeyOf(table);
   const after = cursor
     ? readCursor(z.array(z.string().regex(/^[\w :.+\\/=-]*$/)).length(key.length), cursor)
@@ -25,7 +30,9 @@ async function pageOf(ctx: Context, userId: string, { table, columns, ownedBy }:
         key.map((column) => sql`${column}::text`),
         sql`, `,
       )}]`,
-      row: Object.fromEntries(columns.filter(isExported).map((entry) => [entry.key, entry.column])),
+      row: Object.fromEntries(
+        columns.filter(isExported).map((entry) => [entry.key, shownAs?.[entry.key] ?? entry.column]),
+      ),
     })
     .from(table)
     .where(and(ownedBy?.(userId) ?? sql`false`, after && sql`(${sql.join(key, sql`, `)}) > ${after}`))

@@ -13,6 +13,7 @@ import { mediaStoreOf } from '../../lib/media-store';
 import { saveMasterSecret } from '../../lib/secrets';
 import { scratchName, stagedPath } from '../../lib/staging';
 import { backupManifest, migrationCount, throughWebStream } from './backup.service';
+import { reapplyErasures } from './erasure.service';
 
 const MEDIA_ENTRY = /^media\/([0-9a-f-]{36}(?:\.small)?)$/;
 
@@ -103,5 +104,5 @@ export const restoreBackup = (ctx: Context, path: string, passphrase: string, la
       [...new Set([...manifest.erasures, ...laterErasures])].filter((entry) => !known.has(entry)),
     );
     await saveMasterSecret(tx.config, manifest.masterSecret);
-    return totals;
+    return { ...totals, erasedAgain: await reapplyErasures(tx) };
   });

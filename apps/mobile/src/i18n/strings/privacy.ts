@@ -63,6 +63,10 @@ export const privacy = {
     'תקבלו קובץ ZIP אחד: כל מה שהשרת שומר עליכם, הקבצים שלכם והצ׳אטים, עם דף לקריאה שנפתח בלי חיבור. הקובץ אינו מוצפן, ולכן שמרו אותו במקום בטוח.',
     'You get one ZIP: all that the server holds on you, your files and your chats, with a page to read that opens offline. It is not encrypted, so keep it somewhere safe.',
   ],
+  chatsAbsent: [
+    'הצ׳אטים עדיין לא הגיעו כולם למכשיר הזה, ולכן יחסרו בקובץ. חברו את המכשיר בלשונית הצ׳אטים.',
+    'Not all your chats are on this device yet, so the ZIP will lack them. Connect it in the Chats tab.',
+  ],
   withFiles: ['כולל תמונות וקבצים', 'Include pictures and files'],
   password: ['סיסמה', 'Password'],
   exportAction: ['יצירת הקובץ', 'Build the ZIP'],

@@ -7,6 +7,7 @@ import { SwitchRow } from '../../components/ui/Row';
 import { Screen } from '../../components/ui/Screen';
 import { FailureNote, Note, ProgressBar } from '../../components/ui/States';
 import { Text } from '../../components/ui/Text';
+import { useIdentityNotices, useIdentityState } from '../../hooks/chat/messenger';
 import { useExport } from '../../hooks/privacy/export';
 
 export function ExportData() {
@@ -14,11 +15,14 @@ export function ExportData() {
   const [password, setPassword] = useState('');
   const [withFiles, setWithFiles] = useState(true);
   const { mutate, isPending, error, data, stage, fraction } = useExport();
+  const connected = useIdentityState().status === 'ready';
+  const hasChats = useIdentityNotices().history === 'complete' && connected;
   return (
     <Screen title={t('privacy.export')}>
       <Card>
         <Text>{t('privacy.exportBody')}</Text>
       </Card>
+      {!hasChats && <Note tone="warning" text={t('privacy.chatsAbsent')} />}
       <Card flush>
         <SwitchRow icon="images-outline" label={t('privacy.withFiles')} value={withFiles} onChange={setWithFiles} />
       </Card>
