@@ -38,6 +38,8 @@ test('a post with a photo waits, and only its author and moderators fetch the ph
   expect(await wallOf(author)).toContain(post.id);
   expect(await wallOf(friend)).not.toContain(post.id);
   expect(await fetchers()).toEqual([true, true, false, false]);
+  const viewings = "select actor_id, subject_ids::text[] from access_log where action = 'view queued file'";
+  expect(await server.ctx.sql.query(viewings)).toEqual([{ actor_id: moderator.id, subject_ids: [author.id] }]);
   expect(await refusalOf(author.call(postRoutes.comment, { id: post.id, body: 'early' }))).toBe('STILL_PENDING');
 
   await decideOn(moderator, post.id);

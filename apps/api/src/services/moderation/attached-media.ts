@@ -4,6 +4,7 @@ import type { AnyPgColumn, PgTable } from 'drizzle-orm/pg-core';
 import type { Context } from '../../context';
 import { reviewCases } from '../../db/schema/moderation';
 import { describeMedia, type MediaHolder } from '../media/claims.service';
+import { recordAccess } from '../privacy/access-log.service';
 
 type WithKeys = PgTable & { mediaKeys: AnyPgColumn<{ data: string[]; notNull: true }> };
 
@@ -28,12 +29,17 @@ export const keysHeldIn =
     return keys.filter((key) => held.has(key));
   };
 
-/** Moderators may fetch a file for as long as it is in the queue, and no longer. */
+/** Moderators may fetch a file for as long as it is in the queue, and no longer. Each link is logged. */
 export const queuedMedia: MediaHolder = {
   held: keysHeldIn(reviewCases),
-  mayRead: async (ctx, { role, staffVerifiedUntil }, key) =>
-    role === 'moderator' &&
-    staffVerifiedUntil !== null &&
-    staffVerifiedUntil > ctx.clock.now() &&
-    (await ctx.db.$count(reviewCases, carries(reviewCases, key))) > 0,
+  async mayRead(ctx, { userId, role, staffVerifiedUntil }, key) {
+    if (role !== 'moderator' || staffVerifiedUntil === null || staffVerifiedUntil <= ctx.clock.now()) return false;
+    const cases = await ctx.db
+      .select({ authorId: reviewCases.authorId })
+      .from(reviewCases)
+      .where(carries(reviewCases, key));
+    if (cases.length === 0) return false;
+    await recordAccess(ctx, userId, 'view queued file', true, cases);
+    return true;
+  },
 };
