@@ -25,7 +25,7 @@ test('a message goes from the clock to read, and an open chat is marked read onc
   const { actions, upsert, lock } = await openChat([chatMessage(1, 'מה נשמע?')], { unread: 1 }, 'locked');
   expect(actions.markRead).not.toHaveBeenCalled();
   await act(() => lock.state.set({ status: 'open' }));
-  expect(actions.markRead).toHaveBeenCalledWith(PEER.id);
+  await waitFor(() => expect(actions.markRead).toHaveBeenCalledWith(PEER.id));
   expect(screen.getByText('New messages')).toBeOnTheScreen();
 
   await fireEvent.changeText(composer(), ' ברוך השם ');

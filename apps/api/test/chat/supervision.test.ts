@@ -265,3 +265,17 @@ test('refused reactions and edits are all taken back', async () => {
   await a.sees(b, message, ({ edited }) => !edited);
   expect(await a.history(b)).toMatchObject([{ content: { text: 'original' }, wise: { mine: false } }]);
 });
+
+test('a switch flipped on a device that is behind leaves a newer picture lock in place', async () => {
+  const [, phone] = await twoFriends(server);
+  const laptop = await restoreDevice(phone);
+  laptop.goOffline();
+  await phone.actions.setPictures({ rule: 'never', newPin: '4321' });
+  await phone.flushed();
+  await laptop.actions.setMarks({ readMarks: false });
+  await laptop.goOnline();
+  for (const { messenger } of [phone, laptop]) {
+    await until(() => !messenger.state.get().settings.readMarks && messenger.state.get().settings.picturesLocked);
+    expect(messenger.state.get().settings.pictures).toBe('never');
+  }
+});

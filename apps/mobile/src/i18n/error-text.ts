@@ -13,7 +13,7 @@ export function errorText(error: unknown): string {
 }
 
 /** The fields that the server refused, each with its cause. */
-export const fieldCauses = (error: unknown) =>
+const fieldCauses = (error: unknown) =>
   (error instanceof CodedError && error.code === 'INVALID_INPUT' ? (error.details?.fields ?? {}) : {}) as Record<
     string,
     string

@@ -2,7 +2,7 @@
 import type { ChatEdit } from './chat-edit';
 import { eraseMessage, markWise, placeMessage, startTimers, withdrawMessage } from './history-changes';
 import type { Edit } from './ledger';
-import type { MessageNote, Note } from './notes';
+import { mergeSettings, type MessageNote, type Note } from './notes';
 import type { Mail } from './opening';
 import { blankMessage } from './records';
 
@@ -47,7 +47,7 @@ async function applyReading(chat: ChatEdit, mail: Mail, { upTo, at, quiet }: Ext
 /** Gives true if it added a message. Notes that store nothing are the inbox's own business. */
 export async function applyNote(edit: Edit, mail: Mail, note: Note): Promise<boolean> {
   if (note.type === 'settings') {
-    if (note.settings.changedAt > edit.settings.changedAt) edit.settings = note.settings;
+    edit.settings = mergeSettings(edit.settings, note.settings);
     return false;
   }
   const chat = chatFor(edit, mail);

@@ -11,6 +11,7 @@ const FIRST_SETTINGS: CarriedSettings = {
   readMarks: true,
   pictureRules: [],
   pinHash: null,
+  picturesChangedAt: 0,
   changedAt: 0,
 };
 

@@ -31,10 +31,18 @@ export const carriedSettings = z.object({
   /** Oldest first. A picture follows the rule of the time when it was sent. */
   pictureRules: z.array(z.object({ rule: z.enum(PICTURE_RULES), since: moment })),
   pinHash: z.string().nullable(),
+  picturesChangedAt: moment,
   /** Zero until a device of the account has made a choice. */
   changedAt: moment,
 });
 export type CarriedSettings = z.infer<typeof carriedSettings>;
+
+/** The picture rule and its PIN have their own time, so a switch flipped on a device that is behind cannot undo them. */
+export function mergeSettings(held: CarriedSettings, arrived: CarriedSettings): CarriedSettings {
+  const { pictureRules, pinHash, picturesChangedAt } =
+    arrived.picturesChangedAt > held.picturesChangedAt ? arrived : held;
+  return { ...(arrived.changedAt > held.changedAt ? arrived : held), pictureRules, pinHash, picturesChangedAt };
+}
 
 const note = z.discriminatedUnion('type', [
   messageNote,

@@ -8,7 +8,7 @@ import { applyNote } from './apply';
 import { expireDue } from './expiry';
 import { eraseMessage, placeMessage } from './history-changes';
 import type { Inbox } from './inbox';
-import type { CarriedSettings, Note } from './notes';
+import { mergeSettings, type CarriedSettings, type Note } from './notes';
 import { address, joinLaneOf, openMail, type InLane, type Mail } from './opening';
 import type { Outbox } from './outbox';
 import { isIntact, pageOf, type Head, type IntactMessage } from './records';
@@ -128,7 +128,7 @@ export async function importHistory(shop: Workshop, ticket: string) {
   if (archive.format !== 1) throw new Error('This archive has an unknown format.');
 
   await ledger.change((edit) => {
-    if (archive.settings.changedAt > edit.settings.changedAt) edit.settings = archive.settings;
+    edit.settings = mergeSettings(edit.settings, archive.settings);
     for (const { head: theirs } of archive.chats) {
       const { head } = edit.chat(theirs.peerId);
       for (const mark of ['readSeq', 'deliveredSeq', 'peerReadSeq'] as const)

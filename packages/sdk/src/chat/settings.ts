@@ -67,7 +67,12 @@ export function settingsActions(shop: Workshop): Pick<ChatActions, 'setMarks' | 
       const pinHash = newPin === undefined ? lock : newPin && (await hashPin(newPin));
       await change((before) => {
         const added = pictureRuleAt(before, Infinity) === rule ? [] : [{ rule, since: shop.now() }];
-        return { pinHash, pictureRules: [...before.pictureRules, ...added].slice(-RULES_REMEMBERED) };
+        const picturesChangedAt = Math.max(shop.now(), before.picturesChangedAt + 1);
+        return {
+          pinHash,
+          picturesChangedAt,
+          pictureRules: [...before.pictureRules, ...added].slice(-RULES_REMEMBERED),
+        };
       });
     },
   };

@@ -14,7 +14,7 @@ const initialsOf = (name: string) =>
     .join('')
     .toUpperCase();
 
-export function Avatar({ name, url, size = 48 }: { name: string; url?: string; size?: number }) {
+function Avatar({ name, url, size = 48 }: { name: string; url?: string; size?: number }) {
   const styles = useStyles();
   const [brokenUrl, setBrokenUrl] = useState<string>();
   return (

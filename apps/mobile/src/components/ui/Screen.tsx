@@ -76,7 +76,7 @@ export function Screen({ title, actions, bell, onBack, scroll = true, footer, wi
   );
 }
 
-export function ScreenTitle({ title }: { title: string }) {
+function ScreenTitle({ title }: { title: string }) {
   const styles = useStyles();
   return (
     <>

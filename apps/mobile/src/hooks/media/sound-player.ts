@@ -9,7 +9,7 @@ import type { Openable, Showable } from './openable';
 const RATES = [1, 1.5, 2];
 const END_MARGIN_SEC = 0.05;
 
-export interface SoundState {
+interface SoundState {
   playing: boolean;
   seconds: number;
   duration: number;

@@ -103,5 +103,3 @@ export function useStagedFiles<Result>({ max, kinds = MEDIA_KINDS, initial = [],
     forget,
   };
 }
-
-export type StagedFiles<Result> = ReturnType<typeof useStagedFiles<Result>>;
