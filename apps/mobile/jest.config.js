@@ -23,6 +23,7 @@ const project = (platform) => ({
   preset: `jest-expo/${platform}`,
   testMatch: ['<rootDir>/test/**/*.test.{ts,tsx}'],
   setupFiles: ['<rootDir>/test/support/native-modules.js'],
+  setupFilesAfterEnv: ['<rootDir>/test/support/patience.js'],
   modulePathIgnorePatterns: ['<rootDir>/dist', '<rootDir>/.expo'],
   transformIgnorePatterns: [
     `/node_modules/(?!${PUBLISHED_UNCOMPILED.join('|')})`,

@@ -1,6 +1,6 @@
 import { Observable } from '@kosher/sdk/observable';
 import { SharedService } from '@kosher/sdk/tabs/shared-service';
-import { configure, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { printAsync } from 'expo-print';
 import * as SecureStore from 'expo-secure-store';
 import { Text } from 'react-native';
@@ -19,8 +19,6 @@ jest.mock('expo-secure-store', () => {
     deleteItemAsync: async (key) => void held.delete(key),
   };
 });
-
-configure({ asyncUtilTimeout: 30_000 });
 
 function showGate(initial, actions = {}) {
   const identity = new Observable(initial);

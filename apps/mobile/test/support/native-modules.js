@@ -27,3 +27,5 @@ jest.mock('expo-notifications', () => ({
   dismissAllNotificationsAsync: jest.fn(async () => undefined),
 }));
 jest.mock('@react-native-community/datetimepicker', () => require('react-native').View);
+// An icon's glyph appears once its font has loaded, and would change a button's name in the middle of a test.
+jest.mock('@expo/vector-icons/Ionicons', () => Object.assign(() => null, { font: {} }));

@@ -45,8 +45,7 @@ export function useMarkRead({ peerId, unread, request }: Chat) {
   useEffect(() => {
     if (!inFront || unread === 0) return;
     // Sealing the read mark takes the thread, so it waits until the message has been painted.
-    const timer = setTimeout(() => void markRead(peerId).catch(showFailure), PAINT_MS);
-    return () => clearTimeout(timer);
+    setTimeout(() => void markRead(peerId).catch(showFailure), PAINT_MS);
   }, [markRead, peerId, unread, request, inFront]);
 }
 
