@@ -15,13 +15,13 @@ export const searchWordsOf = (...texts: string[]): string =>
   [...new Set([...new Set(wordsOf(texts.join(' ')))].flatMap(withoutPrefixes))].join(' ');
 
 /** Each typed word must begin a stored word, or equal one once its own prefix letters are off. */
-export function matchesSearch(column: PgColumn, typed: string): SQL {
+export function matchesSearch(column: PgColumn, typed: string, { wholeWords = false } = {}): SQL {
   const terms = wordsOf(typed)
     .slice(0, MAX_QUERY_WORDS)
     .map(
       (word) =>
         `(${[
-          `${word}:*`,
+          wholeWords ? word : `${word}:*`,
           ...withoutPrefixes(word)
             .slice(1)
             .filter((stem) => stem.length > 2),

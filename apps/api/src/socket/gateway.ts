@@ -8,12 +8,14 @@ import { restingUntil } from '../policies/sabbath';
 import { admit, asStaff, identify, type Actor } from '../services/gate.service';
 import type { EventHandler, SocketCall, SocketDuties } from './handler';
 
+const WAKE_EVERY_MS = 10;
 const HANDSHAKES = { name: 'socket handshakes', points: 240, seconds: 60 };
 
 /** Signs sockets in, puts them in their rooms, and passes each event through the gate to its handler. */
 export class Gateway {
   private readonly handlers: Map<string, EventHandler>;
   private readonly observers = new Map<Socket, { actor: Actor; resting: boolean }>();
+  private nextWake = 0;
   private readonly running = new Set<Promise<unknown>>();
 
   constructor(
@@ -37,13 +39,23 @@ export class Gateway {
   turnAtWindowEdges(): void {
     const now = this.ctx.clock.now();
     for (const [socket, { actor, resting }] of this.observers) {
-      if (resting !== (restingUntil(actor.observance, now) !== null)) socket.disconnect(true);
+      if (resting === (restingUntil(actor.observance, now) !== null)) continue;
+      this.observers.delete(socket);
+      if (resting) this.wakeInTurn(socket);
+      else socket.disconnect(true);
     }
   }
 
   /** Resolves once the handlers that are running have finished. */
   async drain(): Promise<void> {
     while (this.running.size > 0) await Promise.all(this.running);
+  }
+
+  /** A whole city's window ends in the same minute, and its catch-up must not stall everyone else's chats. */
+  private wakeInTurn(socket: Socket) {
+    const wait = Math.max(0, this.nextWake - performance.now());
+    this.nextWake = performance.now() + wait + WAKE_EVERY_MS;
+    setTimeout(() => socket.disconnect(true), wait).unref();
   }
 
   private async signIn(socket: Socket): Promise<undefined> {

@@ -5,6 +5,9 @@ import { Observable } from '../observable';
 import type { Realtime } from '../realtime';
 
 const BATCH_MS = 1_000;
+// In a crowd nobody can tell whose hearts came when, and fewer batches leave the server room for comments.
+const CROWDED_BATCH_MS = 2_400;
+const CROWD_HEARTS = 200;
 
 /** One device's view of a broadcast's hearts. A tap shows at once, and is sent until the server has stored it. */
 export class Hearts {
@@ -21,6 +24,7 @@ export class Hearts {
   private uncertain = 0;
   private sending?: Promise<void>;
   private pause?: ReturnType<typeof setTimeout>;
+  private storedAtLastBatch?: number;
   private stopped = false;
 
   constructor(
@@ -33,7 +37,7 @@ export class Hearts {
     return this.taps - this.acknowledged;
   }
 
-  /** The first tap leaves at once, and those after it once a second. */
+  /** The first tap leaves at once, and those after it in batches. */
   tap(): void {
     this.taps++;
     this.show();
@@ -70,10 +74,15 @@ export class Hearts {
 
   private sendSoon() {
     if (this.stopped || this.sending || this.pause || this.unsent === 0) return;
-    this.pause = setTimeout(() => {
-      this.pause = undefined;
-      this.sendSoon();
-    }, BATCH_MS);
+    const crowded = this.stored - (this.storedAtLastBatch ?? this.stored) > CROWD_HEARTS;
+    this.storedAtLastBatch = this.stored;
+    this.pause = setTimeout(
+      () => {
+        this.pause = undefined;
+        this.sendSoon();
+      },
+      crowded ? CROWDED_BATCH_MS : BATCH_MS,
+    );
     this.sending = this.send().then(() => {
       this.sending = undefined;
       this.sendSoon();
@@ -84,7 +93,12 @@ export class Hearts {
     const count = (this.uncertain = Math.min(this.unsent, LIVE_LIMITS.heartsAtOnce));
     const upTo = this.acknowledged + count;
     try {
-      const { hearts } = await this.realtime.request(liveEvents.heart, { id: this.liveId, tallyId: this.tallyId, upTo, count });
+      const { hearts } = await this.realtime.request(liveEvents.heart, {
+        id: this.liveId,
+        tallyId: this.tallyId,
+        upTo,
+        count,
+      });
       this.acknowledged = upTo;
       this.uncertain = 0;
       this.learn(hearts);

@@ -23,7 +23,7 @@ export async function listLessons(ctx: Context, query: Query) {
   const tiers: (SQL | undefined)[] = q
     ? [
         matchesSearch(lessons.headingWords, q),
-        and(matchesSearch(lessons.allWords, q), not(matchesSearch(lessons.headingWords, q))),
+        and(matchesSearch(lessons.allWords, q, { wholeWords: true }), not(matchesSearch(lessons.headingWords, q))),
       ]
     : [undefined];
   const [firstTier, after] = cursor ? readCursor(listKey, cursor) : [0, undefined];
