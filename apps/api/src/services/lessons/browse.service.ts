@@ -1,6 +1,6 @@
 import { CodedError } from '@kosher/types/errors';
 import { SHELVES, type Shelf } from '@kosher/types/lessons';
-import { and, asc, count, desc, eq, gt, lt, not, type SQL } from 'drizzle-orm';
+import { and, asc, count, desc, eq, gt, lt, not, sql, type SQL } from 'drizzle-orm';
 import { z } from 'zod';
 import type { Context } from '../../context';
 import { cutPage, readCursor, type PageRequest } from '../../db/paging';
@@ -11,7 +11,9 @@ import { matchesSearch } from '../../db/word-search';
 const { id, position, title, series, speaker, topic, mediaType, mediaKey, durationSec, publishedAt } = lessons;
 const summaryColumns = { id, position, title, series, speaker, topic, mediaType, mediaKey, durationSec, publishedAt };
 
-const listKey = z.tuple([z.int().min(0).max(1), z.int32()]);
+const NEARBY_LESSONS = 600;
+
+const listKey = z.tuple([z.int().min(0).max(1), z.int().min(0).max(2_000_000_000)]);
 const shelfKey = z.string().refine((name) => !name.includes('\0'));
 
 type Query = PageRequest & { q?: string } & Partial<Record<Shelf, string>>;
@@ -31,12 +33,18 @@ export async function listLessons(ctx: Context, query: Query) {
   const rows = [];
   for (let tier = firstTier; tier < tiers.length && rows.length <= limit; tier++) {
     const rest = tier === firstTier && after !== undefined ? (inOrder ? gt : lt)(position, after) : undefined;
-    const found = await ctx.db
-      .select(summaryColumns)
-      .from(lessons)
-      .where(and(not(lessons.hidden), onShelf, tiers[tier], rest))
-      .orderBy((inOrder ? asc : desc)(position))
-      .limit(limit + 1);
+    const find = (order: SQL, within?: SQL) =>
+      ctx.db
+        .select(summaryColumns)
+        .from(lessons)
+        .where(and(not(lessons.hidden), onShelf, tiers[tier], rest, within))
+        .orderBy(order)
+        .limit(limit + 1);
+    // A common word fills the page from the next few lessons. For a rare one the planner would read them all in order,
+    // so `+ 0` hides that index and leaves it the search index.
+    const nearby = q ? lt(position, (rest ? (after ?? 0) : 0) + NEARBY_LESSONS) : undefined;
+    let found = await find((inOrder ? asc : desc)(position), nearby);
+    if (q && found.length <= limit) found = await find(sql`${position} + 0`);
     rows.push(...found.map((row) => ({ ...row, tier })));
   }
   return cutPage(rows, limit, (last) => [last.tier, last.position]);

@@ -8,8 +8,8 @@ import { audience } from './audience';
 import { storeComments, type Draft } from './store-comments';
 import { storeHearts, type Taps } from './store-hearts';
 
-/** Eight frames a second leave room for a viewer's own acknowledgements, within ten packets. */
-const BEAT_MS = 125;
+/** Under nine frames a second leave room for a viewer's own acknowledgements, within ten packets. */
+const BEAT_MS = 114;
 // Forty a second, which two thumbs cannot reach.
 const HEARTS = { name: 'live hearts', points: 400, seconds: 10 };
 
