@@ -11,6 +11,7 @@ import { withMedia } from '../moderation/attached-media';
 import { authorIsShown } from '../posts/audience';
 
 const MATCHES_PER_PLACE = 2;
+const NEARBY_COUPONS = 600;
 
 export const today = (ctx: Context) => israeliDate(ctx.clock.now());
 
@@ -57,12 +58,25 @@ export async function searchCoupons(
   // Left to itself, the planner checks the business of every match. The newest few matches nearly always fill a page.
   const { after, order, take } = newestFirst(coupons, request);
   const most = take * MATCHES_PER_PLACE;
-  const newest = await ctx.db
-    .select({ id: coupons.id })
+  const running = and(isCurrent(ctx), after);
+  const matching = (by: SQL[], within?: SQL) =>
+    ctx.db
+      .select({ id: coupons.id })
+      .from(coupons)
+      .where(and(wanted, running, within))
+      .orderBy(...by)
+      .limit(most);
+  // A common word is found among the next few coupons. For a rare one the planner would read them all in order, so
+  // adding nothing to the time hides that index and leaves it the search index.
+  const edge = ctx.db
+    .select({ at: coupons.createdAt })
     .from(coupons)
-    .where(and(wanted, isCurrent(ctx), after))
+    .where(running)
     .orderBy(...order)
-    .limit(most);
+    .offset(NEARBY_COUPONS)
+    .limit(1);
+  let newest = await matching(order, sql`${coupons.createdAt} >= ${edge}`);
+  if (newest.length < most) newest = await matching([sql`${coupons.createdAt} + interval '0' desc`, ...order.slice(1)]);
   const page = await listAmong(
     inArray(
       coupons.id,
